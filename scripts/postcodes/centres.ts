@@ -1,0 +1,101 @@
+import { parse } from 'csv-parse/sync';
+import { validOutcode } from 'postcode';
+import { z } from 'zod';
+
+/** Latitude and longitude by outward code or postcode area. */
+export type Centres = Record<string, [lat: number, lng: number]>;
+
+export interface Place {
+  name: string;
+  lat: number;
+  lng: number;
+}
+
+const AREA_LINE = /^([A-Z]{1,2}) ([^:]+):(.*)$/;
+const DISTRICT_ENTRY = /^((?:\d+(?:-\d+|[A-Z])? )+)(.+)$/;
+
+function districtsOf(runs: string): string[] {
+  return runs
+    .trim()
+    .split(' ')
+    .flatMap((run) => {
+      const [first = 0, last] = run.split('-').map(Number);
+      return last === undefined
+        ? run
+        : Array.from({ length: last - first + 1 }, (_, step) => `${first + step}`);
+    });
+}
+
+function parseArea(line: string): [zone: string, placeName: string][] {
+  const [, area, town, entries] = AREA_LINE.exec(line) ?? [];
+  if (!area || !town || entries === undefined) throw new Error(`Cannot read the district list at "${line}"`);
+  const districts = entries.split(';').filter((entry) => entry.trim());
+  return [
+    [area, town],
+    ...districts.flatMap((entry) => {
+      const [, runs, name] = DISTRICT_ENTRY.exec(entry.trim()) ?? [];
+      if (!runs || !name) throw new Error(`Cannot read "${entry.trim()}" in area ${area}`);
+      return districtsOf(runs).map((district): [string, string] => [area + district, name]);
+    }),
+  ];
+}
+
+/** Places every zone of the district list. Of places that share a name, the one amid its area's others wins. */
+export function centresFromDistrictList(list: string, places: readonly Place[]): Centres {
+  const namesakes = new Map<string, Place[]>();
+  for (const place of places) namesakes.set(place.name, [...(namesakes.get(place.name) ?? []), place]);
+
+  const centres: Centres = {};
+  const unknown = new Set<string>();
+  for (const line of list.split('\n').filter((text) => text.trim() && !text.startsWith('#'))) {
+    const zones = parseArea(line.trim());
+    const neighbours = zones.flatMap(([, name]) => namesakes.get(name) ?? []);
+    const remoteness = (place: Place) =>
+      neighbours.reduce((sum, other) => sum + Math.hypot(other.lat - place.lat, other.lng - place.lng), 0);
+    for (const [zone, name] of zones) {
+      if (zone in centres) throw new Error(`${zone} is in the district list twice`);
+      const [place] = namesakes.get(name)?.toSorted((a, b) => remoteness(a) - remoteness(b)) ?? [];
+      if (place) centres[zone] = [place.lat, place.lng];
+      else unknown.add(`${name} (${zone})`);
+    }
+  }
+  if (unknown.size > 0) throw new Error(`GeoNames has no place named ${[...unknown].join(', ')}`);
+  return centres;
+}
+
+const degrees = (name: string, min: number, max: number) => {
+  const message = `${name} must be a number from ${min} to ${max}`;
+  return z
+    .string(message)
+    .min(1, message)
+    .transform(Number)
+    .pipe(z.number(message).min(min, message).max(max, message));
+};
+
+const outcodeRowSchema = z.object({
+  outcode: z
+    .string('outcode is missing')
+    .toUpperCase()
+    .refine(validOutcode, 'outcode must be like E1 or SW1A'),
+  lat: degrees('lat', 49, 61),
+  lng: degrees('lng', -9, 2),
+});
+
+/** Reads a CSV with `outcode`, `lat` and `lng` columns. */
+export function centresFromOutcodeFile(csv: string): Centres {
+  const rows = parse<{ record: unknown; info: { lines: number } }>(csv, {
+    columns: (header: string[]) => header.map((name) => name.toLowerCase()),
+    bom: true,
+    trim: true,
+    skip_empty_lines: true,
+    info: true,
+  });
+  if (rows.length === 0) throw new Error('The outcode file has no rows');
+  const centres: Centres = {};
+  for (const { record, info } of rows) {
+    const { data, error } = outcodeRowSchema.safeParse(record);
+    if (error) throw new Error(`Line ${info.lines} of the outcode file: ${error.issues[0]?.message}`);
+    centres[data.outcode] = [data.lat, data.lng];
+  }
+  return centres;
+}

@@ -1,0 +1,3 @@
+import { generatePostcodeTable } from './table';
+
+generatePostcodeTable();
