@@ -1,0 +1,36 @@
+import { StyleSheet, Text, type TextProps } from 'react-native';
+import { fonts, typography } from '@/constants/theme';
+
+interface Props extends TextProps {
+  variant?: keyof typeof typography;
+  weight?: keyof typeof fonts;
+  /** A colour from the theme. */
+  color?: string;
+  align?: 'center' | 'right';
+}
+
+export function AppText({ variant = 'body', weight, color, align, style, ...text }: Props) {
+  return (
+    <Text
+      maxFontSizeMultiplier={2}
+      {...text}
+      style={[
+        variants[variant],
+        weight && styles[weight],
+        align && styles[align],
+        color ? { color } : null,
+        style,
+      ]}
+    />
+  );
+}
+
+const variants = StyleSheet.create(typography);
+
+const styles = StyleSheet.create({
+  regular: { fontFamily: fonts.regular },
+  semibold: { fontFamily: fonts.semibold },
+  bold: { fontFamily: fonts.bold },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});

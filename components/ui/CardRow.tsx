@@ -1,0 +1,24 @@
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { colors, radius } from '@/constants/theme';
+
+interface Props extends ViewProps {
+  first: boolean;
+  last: boolean;
+}
+
+/** One slice of a card, for a recycled list whose rows have no common parent. */
+export function CardRow({ first, last, style, ...view }: Props) {
+  return <View {...view} style={[styles.row, first && styles.first, last && styles.last, style]} />;
+}
+
+const styles = StyleSheet.create({
+  row: {
+    backgroundColor: colors.card,
+    borderColor: colors.border,
+    borderWidth: 1,
+    borderTopWidth: 0,
+    overflow: 'hidden',
+  },
+  first: { borderTopWidth: 1, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+  last: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
+});

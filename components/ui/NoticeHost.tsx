@@ -1,0 +1,15 @@
+import { useEffect } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { spacing } from '@/constants/theme';
+import { resumeNotice } from '@/services/device/notices';
+import { NoticeCard } from './NoticeCard';
+
+// The library keeps a hidden toast mounted off screen, where Tab and screen readers would still find it.
+const config: ToastConfig = { notice: ({ isVisible, props }) => isVisible && <NoticeCard {...props} /> };
+
+export function NoticeHost() {
+  const insets = useSafeAreaInsets();
+  useEffect(() => resumeNotice, []);
+  return <Toast config={config} topOffset={insets.top + spacing.sm} swipeable={false} />;
+}

@@ -1,0 +1,156 @@
+import { useEffect, useImperativeHandle, useRef, useState, type Ref } from 'react';
+import {
+  StyleSheet,
+  TextInput,
+  View,
+  type StyleProp,
+  type TextInputKeyPressEvent,
+  type ViewStyle,
+} from 'react-native';
+import { colors, fonts, radius, sizes } from '@/constants/theme';
+import { t } from '@/constants/translations';
+import { MAX_QUANTITY } from '@/domain/limits';
+import { Icon } from './Icon';
+import { Tappable } from './Tappable';
+
+interface Props {
+  /** What is being counted, for the accessible names. */
+  name: string;
+  /** The product's id, in a recycled list: typing never carries over to the next row's product. */
+  id?: string;
+  value: number;
+  /** Called on each step and keystroke, so that nothing typed waits for the field to lose focus. */
+  onChange: (value: number) => void;
+  min?: 0 | 1;
+  /** Shows a bin at 1. A typed 0 then waits until typing ends, since it takes the row away. */
+  removable?: boolean;
+  /** Turns the return key into "next". */
+  onNext?: () => void;
+  onFocus?: () => void;
+  autoFocus?: boolean;
+  style?: StyleProp<ViewStyle>;
+  ref?: Ref<Pick<TextInput, 'focus'>>;
+}
+
+export function QuantityStepper({
+  name,
+  id,
+  value,
+  onChange,
+  min = 0,
+  removable,
+  onNext,
+  onFocus,
+  autoFocus,
+  style,
+  ref,
+}: Props) {
+  const input = useRef<TextInput>(null);
+  // Only text that is not yet a quantity is held here: an empty field, or a 0 that must wait.
+  const [draft, setDraft] = useState<{ id?: string; text: string }>();
+  const pending = draft && draft.id === id ? draft.text : undefined;
+  const bin = removable && value === 1;
+
+  useImperativeHandle(ref, () => ({ focus: () => input.current?.focus() }), []);
+  useEffect(() => {
+    if (id === undefined) return;
+    const field = input.current;
+    return () => {
+      if (field?.isFocused()) field.blur();
+    };
+  }, [id]);
+
+  function step(by: number) {
+    const next = value + by;
+    setDraft(undefined);
+    if (next >= min && next <= MAX_QUANTITY) onChange(next);
+  }
+
+  function type(text: string) {
+    if (!/^\d*$/.test(text)) return;
+    const quantity = Number(text);
+    const settled = text !== '' && quantity >= (removable ? 1 : min);
+    setDraft(settled ? undefined : { id, text });
+    if (settled) onChange(quantity);
+  }
+
+  function finishTyping() {
+    setDraft(undefined);
+    if (pending && removable) onChange(0);
+  }
+
+  function stepWithArrows(event: TextInputKeyPressEvent) {
+    if (event.nativeEvent.key === 'ArrowUp') step(1);
+    if (event.nativeEvent.key === 'ArrowDown') step(-1);
+  }
+
+  // Tab stops only at the field, where the arrow keys step, so that a keyboard walks a long sheet quickly.
+  return (
+    <View style={[styles.stepper, style]}>
+      <Tappable
+        label={t(bin ? 'common.quantity.remove' : 'common.quantity.decrease', { name })}
+        tabIndex={-1}
+        disabled={value <= min}
+        onPress={() => step(-1)}
+        style={styles.step}
+      >
+        <Icon name={bin ? 'trash-outline' : 'remove'} color={value <= min ? colors.pale : colors.text} />
+      </Tappable>
+      <TextInput
+        ref={input}
+        aria-label={t('common.quantity.field', { name })}
+        value={pending ?? String(value)}
+        onChangeText={type}
+        onKeyPress={stepWithArrows}
+        onFocus={onFocus}
+        onBlur={finishTyping}
+        onSubmitEditing={onNext}
+        submitBehavior={onNext ? 'submit' : 'blurAndSubmit'}
+        blurOnSubmit={!onNext}
+        enterKeyHint={onNext ? 'next' : 'done'}
+        inputMode="numeric"
+        autoComplete="off"
+        autoFocus={autoFocus}
+        selectTextOnFocus
+        maxLength={String(MAX_QUANTITY).length}
+        maxFontSizeMultiplier={1.3}
+        style={[styles.field, value === 0 && styles.zero]}
+      />
+      <Tappable
+        label={t('common.quantity.increase', { name })}
+        tabIndex={-1}
+        disabled={value >= MAX_QUANTITY}
+        onPress={() => step(1)}
+        style={[styles.step, value >= MAX_QUANTITY ? styles.full : styles.increase]}
+      >
+        <Icon name="add" size={24} color={colors.onSolid} />
+      </Tappable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stepper: {
+    flexDirection: 'row',
+    minWidth: sizes.stepper,
+    height: sizes.target,
+    borderRadius: radius.round,
+    backgroundColor: colors.card,
+    // A border would take its width from the three targets.
+    boxShadow: `inset 0 0 0 1px ${colors.controlBorder}`,
+  },
+  step: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.round },
+  increase: { backgroundColor: colors.primary },
+  full: { backgroundColor: colors.pale },
+  field: {
+    flexGrow: 1,
+    width: sizes.target,
+    padding: 0,
+    borderRadius: radius.control,
+    textAlign: 'center',
+    fontFamily: fonts.bold,
+    fontSize: 17,
+    color: colors.textStrong,
+  },
+  zero: { color: colors.textSecondary },
+});

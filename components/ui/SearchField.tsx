@@ -1,0 +1,71 @@
+import type { Ref } from 'react';
+import {
+  StyleSheet,
+  TextInput,
+  View,
+  type StyleProp,
+  type TextInputProps,
+  type ViewStyle,
+} from 'react-native';
+import { colors, radius, sizes, spacing, typography } from '@/constants/theme';
+import { t } from '@/constants/translations';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+
+interface Props extends Omit<TextInputProps, 'style'> {
+  value: string;
+  onChangeText: (text: string) => void;
+  /** Also the field's accessible name. */
+  placeholder: string;
+  style?: StyleProp<ViewStyle>;
+  ref?: Ref<TextInput>;
+}
+
+export function SearchField({ style, ...input }: Props) {
+  return (
+    <View style={[styles.field, style]}>
+      <TextInput
+        role="searchbox"
+        aria-label={input.placeholder}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        maxLength={100}
+        maxFontSizeMultiplier={2}
+        placeholderTextColor={colors.textSecondary}
+        {...input}
+        style={[styles.input, input.value !== '' && styles.clearable]}
+      />
+      <View style={styles.magnifier}>
+        <Icon name="search" color={colors.textSecondary} />
+      </View>
+      {input.value !== '' && (
+        <IconButton
+          icon="close-circle"
+          label={t('common.clearSearch')}
+          color={colors.textSecondary}
+          onPress={() => input.onChangeText('')}
+          style={styles.clear}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { justifyContent: 'center' },
+  input: {
+    ...typography.body,
+    lineHeight: undefined,
+    minHeight: sizes.target,
+    paddingLeft: 42,
+    paddingRight: spacing.md,
+    borderWidth: 1,
+    borderColor: colors.fieldBorder,
+    borderRadius: radius.control,
+    backgroundColor: colors.card,
+  },
+  clearable: { paddingRight: sizes.target },
+  magnifier: { position: 'absolute', left: 14, pointerEvents: 'none' },
+  clear: { position: 'absolute', right: 0 },
+});

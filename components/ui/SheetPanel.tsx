@@ -1,0 +1,94 @@
+import BottomSheet, { BottomSheetView, type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
+import { useRef, useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, radius, sizes, spacing } from '@/constants/theme';
+import { useLayout } from '@/hooks/useLayout';
+import { SheetHeader, SheetHeadingContext, type SheetHeading } from './SheetHeader';
+
+export interface SheetPanelProps extends SheetHeading {
+  /** Takes the full height and leaves the children bare, for a list that scrolls itself. */
+  fill?: boolean;
+  /** Pinned under the content. */
+  footer?: ReactNode;
+  children?: ReactNode;
+}
+
+const MOTION = { duration: 180 };
+
+export function SheetPanel({ title, subtitle, onClose, fill, footer, children }: SheetPanelProps) {
+  const sheet = useRef<BottomSheet>(null);
+  const insets = useSafeAreaInsets();
+  const { height, short, largeText } = useLayout();
+  const [room, setRoom] = useState(height);
+  const headroom = (largeText ? 150 : short ? 84 : 120) + (subtitle ? 20 : 0);
+  const tallest = room - insets.top - headroom;
+
+  function closeAfterDrag() {
+    onClose();
+    // The owner may keep it open, to ask about unsaved text.
+    sheet.current?.expand();
+  }
+
+  return (
+    <View style={styles.column} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}>
+      <SheetHeadingContext value={{ title, subtitle, onClose }}>
+        <BottomSheet
+          ref={sheet}
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          animationConfigs={MOTION}
+          enablePanDownToClose
+          enableContentPanningGesture={false}
+          enableOverDrag={false}
+          handleComponent={SheetHeader}
+          backgroundComponent={Background}
+          onClose={closeAfterDrag}
+        >
+          <BottomSheetView
+            style={[fill ? { height: tallest } : { maxHeight: tallest }, { paddingBottom: insets.bottom }]}
+          >
+            {fill ? (
+              <View style={styles.fill}>{children}</View>
+            ) : (
+              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+                {children}
+              </ScrollView>
+            )}
+            {footer ? <View style={styles.footer}>{footer}</View> : null}
+          </BottomSheetView>
+        </BottomSheet>
+      </SheetHeadingContext>
+    </View>
+  );
+}
+
+// The library's own background calls itself a slider.
+function Background({ style }: BottomSheetBackgroundProps) {
+  return <View style={[style, styles.background]} />;
+}
+
+const styles = StyleSheet.create({
+  column: {
+    flex: 1,
+    width: '100%',
+    maxWidth: sizes.readable,
+    alignSelf: 'center',
+    pointerEvents: 'box-none',
+  },
+  background: {
+    backgroundColor: colors.card,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+  },
+  fill: { flex: 1 },
+  content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+});

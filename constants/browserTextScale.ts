@@ -1,0 +1,2 @@
+/** Phones enlarge text themselves. */
+export const browserTextScale: number = 1;

@@ -1,0 +1,1 @@
+export const savedBaskets = {} as const;
