@@ -31,7 +31,7 @@ export interface Found<Product> {
 type Groups<Product> = Map<number, Entry<Product>[]>;
 
 const WHOLE_SKU = -1;
-const START_OF_SKU = 3;
+const START_OF_SKU = NEAR - 1;
 const COST_CEILING = 255;
 const LENGTH_CEILING = 255;
 /** Leaves room below it for every combination of cost, leading word and length. */
@@ -115,12 +115,12 @@ export class ProductIndex<Product extends Searchable> {
     return { products: [], total: 0, query };
   }
 
-  /** The words as typed, then split, joined, and without a pack size. */
+  /** Run-together words split, then the words as typed, then joined, then without a pack size. */
   private *readings(words: string[]): Generator<string[]> {
     if (words.length === 0) return;
-    yield words;
     const split = words.flatMap((word) => this.vocabulary.split(word) ?? word);
     if (split.length > words.length) yield split;
+    yield words;
     for (let at = 1; at < words.length; at++) {
       const pair = words.slice(at - 1, at + 1).join('');
       if (!/\d/.test(pair)) yield [...words.slice(0, at - 1), pair, ...words.slice(at + 1)];
@@ -133,15 +133,18 @@ export class ProductIndex<Product extends Searchable> {
     const { slots, costs } = this.matchAll(words);
     const own = new Uint8Array(this.entries.length);
     for (const id of ownIds) own[this.slotsById.get(id) ?? -1] = 1;
-    const [firstWord = ''] = words;
+    const typed = words.join('');
+    const opening = words[0]?.slice(0, 3) ?? '';
     const groups: Groups<Product> = new Map();
     for (const slot of slots) {
       const entry = this.entries[slot];
       if (!entry?.product.active || (accept && !accept(entry.product))) continue;
       const cost = costs[slot] ?? 0;
       const tier = (cost >= NEAR ? 2 : 0) + (own[slot] ? 0 : 1);
-      const likeness = (Math.min(cost, COST_CEILING) + 1) * 2 + (entry.name.startsWith(firstWord) ? 0 : 1);
-      const length = cost === START_OF_SKU ? 0 : Math.min(entry.name.length, LENGTH_CEILING);
+      const likeness = (Math.min(cost, COST_CEILING) + 1) * 2 + (entry.name.startsWith(opening) ? 0 : 1);
+      // Shorter names are closer matches. Products found by SKU run in the order of its next character.
+      const nextInSku = cost === START_OF_SKU && this.skus[slot]?.charCodeAt(typed.length);
+      const length = Math.min(nextInSku || entry.name.length, LENGTH_CEILING);
       group(groups, tier * TIER + likeness * (LENGTH_CEILING + 1) + length, entry);
     }
     return groups;

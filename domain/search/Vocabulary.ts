@@ -13,7 +13,7 @@ export interface WordMatch {
   cost: number;
 }
 
-export const NEAR = 16;
+export const NEAR = 32;
 /** A word that begins this many names is taken to be spelt as meant. */
 const COMMON = 20;
 
@@ -46,7 +46,7 @@ export class Vocabulary {
       return term ? [{ slots: term.slots, cost: 2 }] : [];
     });
     // Short words are one slip from too many others: "beer" should not bring beef.
-    const doubtful = typed.length < 6 ? found + singulars.length === 0 : found < COMMON;
+    const doubtful = typed.length < 5 ? found + singulars.length === 0 : found < COMMON;
     const near = doubtful ? this.near(typed) : [];
     // A supplier's own misspelling must not hide the products that are spelt properly.
     const misspelt = found === 0 || (typed.length >= 7 && count(near) >= 5 * found);
@@ -58,9 +58,10 @@ export class Vocabulary {
     ].sort((a, b) => a.cost - b.cost);
   }
 
-  /** "icecream" as "ice" and "cream", or undefined when it is not two known words. */
+  /** "icecream" as "ice" and "cream", or undefined when it is a known word or not two of them. */
   split(typed: string): [string, string] | undefined {
-    for (let at = typed.length - 2; at >= 2; at--) {
+    if (typed.length < 6 || this.begunBy(typed).length > 0) return undefined;
+    for (let at = typed.length - 3; at >= 3; at--) {
       const [first, second] = [typed.slice(0, at), typed.slice(at)];
       if (this.terms.has(first) && this.begunBy(second).length > 0) return [first, second];
     }
@@ -68,9 +69,11 @@ export class Vocabulary {
   }
 
   private begunBy(typed: string): WordMatch[] {
+    // Two letters are far more often the start of a word than all of one.
+    const mayBeWhole = typed.length > 2 || /^\d/.test(typed);
     const matches: WordMatch[] = [];
     for (const { word, slots } of this.byInitial.get(typed.charAt(0)) ?? []) {
-      if (word.startsWith(typed)) matches.push({ slots, cost: word === typed ? 0 : 1 });
+      if (word.startsWith(typed)) matches.push({ slots, cost: mayBeWhole && word === typed ? 0 : 1 });
     }
     return matches;
   }
