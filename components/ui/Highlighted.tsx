@@ -1,26 +1,25 @@
 import { Fragment } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import { colors, fonts } from '@/constants/theme';
-
-/** Ascending `[start, end)` pairs that do not overlap. */
-export type HighlightRanges = readonly (readonly [start: number, end: number])[];
+import { highlightRanges } from '@/domain/search';
 
 interface Props {
   text: string;
-  ranges?: HighlightRanges;
+  query: string;
 }
 
-/** Goes inside an `AppText`, whose style it inherits. */
-export function Highlighted({ text, ranges = [] }: Props) {
+/** Marks the parts of `text` that a search matched. Goes inside an `AppText`, whose style it inherits. */
+export function Highlighted({ text, query }: Props) {
+  const ranges = highlightRanges(text, query);
   return (
     <>
-      {ranges.map(([start, end], index) => (
+      {ranges.map(({ start, end }, index) => (
         <Fragment key={start}>
-          {text.slice(ranges[index - 1]?.[1] ?? 0, start)}
+          {text.slice(ranges[index - 1]?.end ?? 0, start)}
           <Text style={styles.match}>{text.slice(start, end)}</Text>
         </Fragment>
       ))}
-      {text.slice(ranges.at(-1)?.[1] ?? 0)}
+      {text.slice(ranges.at(-1)?.end ?? 0)}
     </>
   );
 }

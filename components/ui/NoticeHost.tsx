@@ -8,8 +8,21 @@ import { NoticeCard } from './NoticeCard';
 // The library keeps a hidden toast mounted off screen, where Tab and screen readers would still find it.
 const config: ToastConfig = { notice: ({ isVisible, props }) => isVisible && <NoticeCard {...props} /> };
 
-export function NoticeHost() {
+interface Props {
+  position: 'top' | 'bottom';
+}
+
+export function NoticeHost({ position }: Props) {
   const insets = useSafeAreaInsets();
   useEffect(() => resumeNotice, []);
-  return <Toast config={config} topOffset={insets.top + spacing.sm} swipeable={false} />;
+  return (
+    <Toast
+      config={config}
+      position={position}
+      avoidKeyboard={false}
+      bottomOffset={spacing.sm}
+      topOffset={insets.top + spacing.sm}
+      swipeable={false}
+    />
+  );
 }

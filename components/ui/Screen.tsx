@@ -1,12 +1,13 @@
-import { use, type ReactElement, type ReactNode } from 'react';
+import { use, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type RefreshControlProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, sizes, spacing } from '@/constants/theme';
+import { areas, colors, sizes, spacing, type Area } from '@/constants/theme';
 import { useLayout } from '@/hooks/useLayout';
-import { FloatingSlot } from './FloatingSlot';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { InViewContext, NoticeFloorContext, TabFrameContext } from './surroundings';
 
 interface Props extends ScreenHeaderProps {
+  area: Area;
   /** Scrolls the children, with gutters and gaps. Without it they fill the page bare, as a list needs. */
   scroll?: boolean;
   /** Keeps the content and footer to a centred column on a tablet. */
@@ -17,16 +18,33 @@ interface Props extends ScreenHeaderProps {
   children: ReactNode;
 }
 
-export function Screen({ scroll, readable, refreshControl, footer, children, ...header }: Props) {
+export function Screen({ area, scroll, readable, refreshControl, footer, children, ...header }: Props) {
   const { short } = useLayout();
-  const insets = useSafeAreaInsets();
-  const floating = use(FloatingSlot);
+  const safeArea = useSafeAreaInsets();
+  const { floating, insets } = use(TabFrameContext) ?? { floating: null, insets: safeArea };
+  const inView = use(InViewContext);
+  const setNoticeFloor = use(NoticeFloorContext);
+  const [bodyEnd, setBodyEnd] = useState<number>();
+
+  const bodyInset = footer ? 0 : insets.bottom;
+  const floor = bodyEnd && bodyEnd - bodyInset - (floating ? sizes.floatingClearance - spacing.lg : 0);
+  useEffect(() => {
+    if (!inView) return;
+    setNoticeFloor?.(floor);
+    return () => setNoticeFloor?.(undefined);
+  }, [inView, floor, setNoticeFloor]);
+
   const column = readable && styles.readable;
   const sides = { paddingLeft: insets.left, paddingRight: insets.right };
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      <ScreenHeader {...header} />
-      <View style={[styles.fill, sides, !footer && { paddingBottom: insets.bottom }]}>
+      <View style={[{ backgroundColor: areas[area].solid, paddingTop: insets.top }, sides]}>
+        <ScreenHeader {...header} />
+      </View>
+      <View
+        style={[styles.fill, sides, { paddingBottom: bodyInset }]}
+        onLayout={({ nativeEvent: { layout } }) => setBodyEnd(layout.y + layout.height)}
+      >
         {scroll ? (
           <ScrollView
             keyboardShouldPersistTaps="handled"
@@ -38,7 +56,9 @@ export function Screen({ scroll, readable, refreshControl, footer, children, ...
         ) : (
           <View style={[styles.fill, column]}>{children}</View>
         )}
-        {floating && <View style={[styles.floating, { right: spacing.lg + insets.right }]}>{floating}</View>}
+        {floating && inView && (
+          <View style={[styles.floating, { right: spacing.lg + insets.right }]}>{floating}</View>
+        )}
       </View>
       {footer ? (
         <View style={[styles.bar, sides, { paddingBottom: insets.bottom }]}>

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { areas, colors, spacing, type Area } from '@/constants/theme';
+import { colors, spacing } from '@/constants/theme';
 import { t } from '@/constants/translations';
 import { useLayout } from '@/hooks/useLayout';
 import { AppText } from './AppText';
@@ -11,7 +10,6 @@ import { IconButton } from './IconButton';
 export interface ScreenHeaderProps {
   title: string;
   subtitle?: string;
-  area: Area;
   /** `true` goes back, or to Home when the screen was opened by a link. */
   back?: boolean | (() => void);
   action?: HeaderActionProps | HeaderActionProps[];
@@ -19,54 +17,44 @@ export interface ScreenHeaderProps {
 
 const goBack = () => (router.canGoBack() ? router.back() : router.replace('/'));
 
-export function ScreenHeader({ title, subtitle, area, back, action = [] }: ScreenHeaderProps) {
+export function ScreenHeader({ title, subtitle, back, action = [] }: ScreenHeaderProps) {
   const { short, narrow, largeText, tablet } = useLayout();
-  const insets = useSafeAreaInsets();
   const small = short || narrow || largeText || (!tablet && title.length > 16);
   return (
-    <View
-      style={{
-        backgroundColor: areas[area].solid,
-        paddingTop: insets.top,
-        paddingLeft: insets.left,
-        paddingRight: insets.right,
-      }}
-    >
-      <View style={[styles.header, short && styles.short]}>
-        {back && (
-          <IconButton
-            icon="arrow-back"
-            label={t('common.back')}
-            color={colors.onSolid}
-            onPress={back === true ? goBack : back}
-            style={styles.back}
-          />
-        )}
-        <View style={[styles.words, short && styles.inline]}>
+    <View style={[styles.header, short && styles.short]}>
+      {back && (
+        <IconButton
+          icon="arrow-back"
+          label={t('common.back')}
+          color={colors.onSolid}
+          onPress={back === true ? goBack : back}
+          style={styles.back}
+        />
+      )}
+      <View style={[styles.words, short && styles.inline]}>
+        <AppText
+          role="heading"
+          variant={small ? 'heading' : 'title'}
+          color={colors.onSolid}
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.5}
+        >
+          {title}
+        </AppText>
+        {subtitle ? (
           <AppText
-            role="heading"
-            variant={small ? 'heading' : 'title'}
+            variant={small ? 'secondary' : 'body'}
             color={colors.onSolid}
-            numberOfLines={2}
-            maxFontSizeMultiplier={1.5}
+            numberOfLines={1}
+            style={styles.subtitle}
           >
-            {title}
+            {subtitle}
           </AppText>
-          {subtitle ? (
-            <AppText
-              variant={small ? 'secondary' : 'body'}
-              color={colors.onSolid}
-              numberOfLines={1}
-              style={styles.subtitle}
-            >
-              {subtitle}
-            </AppText>
-          ) : null}
-        </View>
-        {[action].flat().map((props, index) => (
-          <HeaderAction key={index} {...props} />
-        ))}
+        ) : null}
       </View>
+      {[action].flat().map((props, index) => (
+        <HeaderAction key={index} {...props} />
+      ))}
     </View>
   );
 }

@@ -1,9 +1,11 @@
+import { use } from 'react';
 import { KeyboardAvoidingView, Pressable, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { colors } from '@/constants/theme';
 import { NoticeHost } from './NoticeHost';
 import { SheetLayer } from './SheetLayer';
 import { SheetPanel, type SheetPanelProps } from './SheetPanel';
+import { InViewContext } from './surroundings';
 
 interface Props extends SheetPanelProps {
   /** The children are mounted only while this is true. */
@@ -11,7 +13,9 @@ interface Props extends SheetPanelProps {
 }
 
 export function Sheet({ open, ...panel }: Props) {
-  if (!open) return null;
+  // A sheet steps aside while a screen opened from it is in front.
+  const inView = use(InViewContext);
+  if (!open || !inView) return null;
   return (
     <SheetLayer title={panel.title} onClose={panel.onClose}>
       <GestureHandlerRootView style={styles.scrim} onAccessibilityEscape={panel.onClose}>
@@ -19,7 +23,7 @@ export function Sheet({ open, ...panel }: Props) {
         <KeyboardAvoidingView behavior="padding" style={styles.room}>
           <SheetPanel {...panel} />
         </KeyboardAvoidingView>
-        <NoticeHost />
+        <NoticeHost position="top" />
       </GestureHandlerRootView>
     </SheetLayer>
   );

@@ -10,6 +10,7 @@ import { common } from './en-GB/common';
 import { favourites } from './en-GB/favourites';
 import { home } from './en-GB/home';
 import { orders } from './en-GB/orders';
+import { product } from './en-GB/product';
 import { savedBaskets } from './en-GB/savedBaskets';
 
 const translation = {
@@ -23,6 +24,7 @@ const translation = {
   favourites,
   home,
   orders,
+  product,
   savedBaskets,
 };
 

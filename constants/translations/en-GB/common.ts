@@ -22,4 +22,19 @@ export const common = {
     decrease: 'Decrease {{name}}',
     remove: 'Remove {{name}}',
   },
+  tabs: { index: 'Home', catalogue: 'Catalogue', favourites: 'Favourites', orders: 'Orders', more: 'More' },
+  demo: { short: 'Demo', long: 'Demo: nothing is really ordered or charged' },
+  offline: {
+    title: 'Offline',
+    saved: 'Showing what is saved on this device',
+    waiting_one: '{{count}} change waiting',
+    waiting_other: '{{count}} changes waiting',
+  },
+  notFound: {
+    title: 'Not found',
+    heading: 'There is nothing at this link',
+    hint: 'It may be mistyped or out of date.',
+    home: 'Go to Home',
+  },
+  crash: { title: 'Something went wrong', hint: 'Your basket is safe on this device.' },
 } as const;

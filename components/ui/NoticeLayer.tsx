@@ -1,0 +1,25 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { NoticeHost } from './NoticeHost';
+import { NoticeFloorContext } from './surroundings';
+
+interface Props {
+  children: ReactNode;
+}
+
+/** Shows toasts low enough for a thumb to reach Undo, yet above the screen's main button. */
+export function NoticeLayer({ children }: Props) {
+  const [floor, setFloor] = useState<number>();
+  return (
+    <NoticeFloorContext value={setFloor}>
+      {children}
+      <View style={[styles.layer, { height: floor ?? '90%' }]}>
+        <NoticeHost position="bottom" />
+      </View>
+    </NoticeFloorContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'box-none' },
+});

@@ -1,0 +1,16 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+
+// Build output and the demo's database change constantly and hold nothing that the app imports.
+const escaped = (text) => text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&');
+const unwatched = ['dist', '.cache', '.larder', 'test-results'].map((folder) =>
+  path.join(__dirname, folder, path.sep),
+);
+config.resolver.blockList = [
+  config.resolver.blockList,
+  ...unwatched.map((folder) => new RegExp(`^${escaped(folder)}`)),
+].flat();
+
+module.exports = config;
