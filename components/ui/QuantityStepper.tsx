@@ -27,6 +27,7 @@ interface Props {
   /** Turns the return key into "next". */
   onNext?: () => void;
   onFocus?: () => void;
+  onKeyPress?: (event: TextInputKeyPressEvent) => void;
   autoFocus?: boolean;
   style?: StyleProp<ViewStyle>;
   ref?: Ref<Pick<TextInput, 'focus'>>;
@@ -41,6 +42,7 @@ export function QuantityStepper({
   removable,
   onNext,
   onFocus,
+  onKeyPress,
   autoFocus,
   style,
   ref,
@@ -82,6 +84,7 @@ export function QuantityStepper({
   function stepWithArrows(event: TextInputKeyPressEvent) {
     if (event.nativeEvent.key === 'ArrowUp') step(1);
     if (event.nativeEvent.key === 'ArrowDown') step(-1);
+    onKeyPress?.(event);
   }
 
   // Tab stops only at the field, where the arrow keys step, so that a keyboard walks a long sheet quickly.
