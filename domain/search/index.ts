@@ -1,3 +1,3 @@
-export { highlightRanges, matchesText, type TextRange } from './matchText';
+export { highlightRanges, matchesText } from './matchText';
 export { ProductIndex, type Found } from './ProductIndex';
 export { isSearchable, MAX_QUERY_LENGTH, wordsOf } from './words';

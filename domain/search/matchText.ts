@@ -2,10 +2,7 @@ import { singularsOf, slipsAllowed, slipsBetween } from './spelling';
 import { fold, queryWords, WORD } from './words';
 
 /** Characters `start` up to, but not including, `end`. */
-export interface TextRange {
-  start: number;
-  end: number;
-}
+type TextRange = [start: number, end: number];
 
 /** How much of the written word the typed letters cover, since folding changes lengths. */
 function coveredLength(written: string, typed: string): number {
@@ -24,7 +21,7 @@ function rangesByWord(text: string, query: string): TextRange[][] {
   return queryWords(query).map((typed) => {
     const begun = words.filter(({ folded }) => folded.startsWith(typed));
     if (begun.length > 0) {
-      return begun.map(({ written, start }) => ({ start, end: start + coveredLength(written, typed) }));
+      return begun.map(({ written, start }) => [start, start + coveredLength(written, typed)]);
     }
     const singulars = singularsOf(typed);
     const allowed = slipsAllowed(typed);
@@ -32,7 +29,7 @@ function rangesByWord(text: string, query: string): TextRange[][] {
       .filter(
         ({ folded }) => singulars.includes(folded) || slipsBetween(typed, folded, allowed) !== undefined,
       )
-      .map(({ written, start }) => ({ start, end: start + written.length }));
+      .map(({ written, start }) => [start, start + written.length]);
   });
 }
 
@@ -43,8 +40,8 @@ export const matchesText = (text: string, query: string) =>
 /** The parts of the text that the query matches, in order and never overlapping. */
 export function highlightRanges(text: string, query: string): TextRange[] {
   const ends = new Map<number, number>();
-  for (const { start, end } of rangesByWord(text, query).flat()) {
+  for (const [start, end] of rangesByWord(text, query).flat()) {
     ends.set(start, Math.max(end, ends.get(start) ?? 0));
   }
-  return Array.from(ends, ([start, end]) => ({ start, end })).sort((a, b) => a.start - b.start);
+  return Array.from(ends).sort(([a], [b]) => a - b);
 }

@@ -133,8 +133,7 @@ describe('search', () => {
 });
 
 describe('highlights', () => {
-  const marked = (text, query) =>
-    highlightRanges(text, query).map(({ start, end }) => text.slice(start, end));
+  const marked = (text, query) => highlightRanges(text, query).map(([start, end]) => text.slice(start, end));
 
   test.each([
     ['Crème fraîche', 'frai crem', ['Crèm', 'fraî']],
@@ -151,7 +150,7 @@ describe('highlights', () => {
     const text = fc.string({ unit: fc.constantFrom(..."abcéÆß1 -'(*\u0301İ酒", '🍟') });
     fc.assert(
       fc.property(text, text, (name, query) => {
-        const edges = highlightRanges(name, query).flatMap(({ start, end }) => [start, end]);
+        const edges = highlightRanges(name, query).flat();
         expect([0, ...edges, name.length]).toEqual([0, ...edges, name.length].sort((a, b) => a - b));
       }),
       { seed: 1 },

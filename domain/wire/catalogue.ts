@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { instantSchema } from './common';
+import { MAX_QUERY_LENGTH } from '../search';
+import { idSchema, instantSchema } from './common';
 
 export const STOCK_STATES = ['in_stock', 'low', 'out'] as const;
 export const VAT_RATES = [0, 0.05, 0.2] as const;
@@ -62,3 +63,65 @@ export const promotionSchema = z.object({
   bannerImage: z.string().nullable(),
 });
 export type Promotion = z.infer<typeof promotionSchema>;
+
+const version = z.int().describe('Rises each time the product changes');
+
+export const publishedRowSchema = productRowSchema.extend({ version });
+export type PublishedRow = z.infer<typeof publishedRowSchema>;
+
+export const publishedProductSchema = productSchema.extend({ version });
+export type PublishedProduct = z.infer<typeof publishedProductSchema>;
+
+const cursor = z.string().max(2000).optional().describe('From the previous reply');
+
+export const productsQuerySchema = z.object({
+  categoryId: idSchema.optional().describe('Includes every category beneath it'),
+  onPromotion: z.stringbool().optional(),
+  inStock: z.stringbool().optional().describe('Leaves out what is out of stock; low stock stays'),
+  limit: z.coerce.number().int().min(1).max(200).default(50),
+  cursor,
+});
+export type ProductsQuery = z.infer<typeof productsQuerySchema>;
+
+export const suggestQuerySchema = z.object({
+  q: z.string().max(MAX_QUERY_LENGTH).describe('Fewer than two characters find nothing'),
+  limit: z.coerce.number().int().min(1).max(50).default(20),
+});
+
+export const MAX_LOOKUP = 200;
+export const lookupSchema = z.object({ ids: z.array(idSchema).min(1).max(MAX_LOOKUP) });
+
+export const changesQuerySchema = z.object({ cursor });
+
+const label = z.int().describe('A position in `labels`');
+
+export const packedRowsSchema = z.object({
+  labels: z.array(z.string()),
+  rows: z.array(
+    z.tuple([
+      z.string().describe('id'),
+      version,
+      z.string().describe('sku'),
+      z.string().describe('name'),
+      z.int().describe('unitPricePence'),
+      z.number().describe('vatRate'),
+      label.describe('categoryId, in labels'),
+      label.describe('packSize, in labels'),
+      label.describe('storage, in labels'),
+      label.describe('stockState, in labels'),
+      z.array(label).nullable().describe('allergens, in labels'),
+      z.array(z.string()).describe('imageUrls'),
+      z.int().describe('active, as 1 or 0'),
+    ]),
+  ),
+});
+export type PackedRows = z.infer<typeof packedRowsSchema>;
+
+export const changesSchema = packedRowsSchema.extend({
+  cursor: z.string().describe('Send this next time'),
+  more: z.boolean().describe('Ask again at once'),
+  reset: z
+    .boolean()
+    .describe('The cursor came from another database: drop what is held, as this starts afresh'),
+});
+export type Changes = z.infer<typeof changesSchema>;
