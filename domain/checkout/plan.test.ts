@@ -49,6 +49,7 @@ describe('a returning customer', () => {
   ])('stops at fulfilment with a subtotal of %i, %i short', (subtotalPence, shortPence) => {
     expect(plan({}, { subtotalPence })).toMatchObject({
       firstOpenStep: 'fulfilment',
+      fulfilment: 'collect',
       deliveryBar: { reason: 'below_minimum', shortPence },
     });
   });

@@ -36,9 +36,14 @@ export interface Plan extends Destination {
 }
 
 export function planCheckout(choices: Choices, facts: Circumstances): Plan {
-  const destination = chooseDestination(choices.destination, facts);
-  const { fulfilment, slotQuery } = destination;
+  const wanted = chooseDestination(choices.destination, facts);
   const bar = deliveryBar(facts.subtotalPence, facts);
+  // Collection is then offered in its place, and waits for the customer's word.
+  const barred = wanted.fulfilment === 'deliver' && !!bar;
+  const destination = barred
+    ? chooseDestination({ ...choices.destination, fulfilment: 'collect' }, facts)
+    : wanted;
+  const { fulfilment, slotQuery } = destination;
   const usual = usualTime(facts.history, fulfilment);
   const slots = facts.slots && bookableSlots(facts.slots, facts.now);
 
@@ -49,10 +54,7 @@ export function planCheckout(choices: Choices, facts: Circumstances): Plan {
   const card = chooseCard(choices.card, facts.cards, facts.now);
 
   const settled: Record<Step, boolean> = {
-    fulfilment:
-      !!slotQuery &&
-      !(fulfilment === 'deliver' && bar) &&
-      (facts.history.length > 0 || !!choices.destination.fulfilment),
+    fulfilment: !!slotQuery && !barred && (facts.history.length > 0 || !!choices.destination.fulfilment),
     // While slots load, a customer with a habit waits on Review and not on a step that they will skip.
     slot: picked
       ? !slots || !!slot
