@@ -13,13 +13,13 @@ export function Highlighted({ text, query }: Props) {
   const ranges = highlightRanges(text, query);
   return (
     <>
-      {ranges.map(({ start, end }, index) => (
+      {ranges.map(([start, end], index) => (
         <Fragment key={start}>
-          {text.slice(ranges[index - 1]?.end ?? 0, start)}
+          {text.slice(ranges[index - 1]?.[1] ?? 0, start)}
           <Text style={styles.match}>{text.slice(start, end)}</Text>
         </Fragment>
       ))}
-      {text.slice(ranges.at(-1)?.end ?? 0)}
+      {text.slice(ranges.at(-1)?.[1] ?? 0)}
     </>
   );
 }
