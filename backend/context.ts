@@ -1,6 +1,13 @@
-import type { FastifyBaseLogger, FastifyInstance, RawReplyDefaultExpression, RawRequestDefaultExpression, RawServerDefault } from 'fastify';
+import type {
+  FastifyBaseLogger,
+  FastifyInstance,
+  RawReplyDefaultExpression,
+  RawRequestDefaultExpression,
+  RawServerDefault,
+} from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { Mailer } from './adapters/mailer';
+import type { Processor } from './adapters/processor';
 import type { Database } from './db/database';
 
 export interface Settings {
@@ -13,8 +20,8 @@ export interface Settings {
   logLevel: string;
   /** Requests a minute from one address, over all copies of the server. */
   requestsPerMinute: number;
-  /** The proxies whose X-Forwarded-For is believed: a count of hops, or their addresses. */
-  trustProxy?: number | string;
+  /** The proxies whose X-Forwarded-For is believed, as addresses or CIDR ranges separated by commas. */
+  trustProxy?: string;
   /** The folder of the web build. Without it only the API is served. */
   webDir?: string;
   /** Origins other than this server's that browsers may call from, such as Expo's dev server. */
@@ -32,11 +39,18 @@ export interface Context {
   /** Every decision about time asks this, never the database or `Date`, so that tests can move it. */
   now: () => Date;
   mailer: Mailer;
+  processor: Processor;
   settings: Settings;
   log: FastifyBaseLogger;
 }
 
-export type Api = FastifyInstance<RawServerDefault, RawRequestDefaultExpression, RawReplyDefaultExpression, FastifyBaseLogger, ZodTypeProvider>;
+export type Api = FastifyInstance<
+  RawServerDefault,
+  RawRequestDefaultExpression,
+  RawReplyDefaultExpression,
+  FastifyBaseLogger,
+  ZodTypeProvider
+>;
 
 export type Routes = (api: Api, context: Context) => void;
 

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { customerSchema } from './account';
+import { instantSchema } from './common';
 
 export const passcodeRequestSchema = z.object({
   email: z

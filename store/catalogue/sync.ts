@@ -1,0 +1,3 @@
+import type { Syncer } from '../types';
+
+export const catalogueSyncer: Syncer = {};

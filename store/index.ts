@@ -1,0 +1,29 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { t } from 'i18next';
+import { watchActivity } from '@/services/device/activity';
+import { showNotice } from '@/services/device/notices';
+import { tokenVault } from '@/services/device/tokens';
+import { createStore } from './createStore';
+import { describeServer } from './session';
+
+const { store, persistor, restored, setOffline, resume, pause } = createStore({
+  storage: AsyncStorage,
+  tokens: tokenVault,
+  onWriteFailed: () =>
+    showNotice({ title: t('account.storageFull'), detail: t('account.storageFullHint'), tone: 'error' }),
+});
+
+void restored.then(() => {
+  resume();
+  void store.dispatch(describeServer());
+  watchActivity({
+    onNetwork: (connected) => (connected ? resume() : setOffline(true)),
+    onForeground(inFront) {
+      if (inFront) return resume();
+      pause();
+      void persistor.flush();
+    },
+  });
+});
+
+export { persistor, store };

@@ -1,0 +1,3 @@
+import { storePart } from '../persist';
+
+export const savedBasketsPart = storePart(() => null);

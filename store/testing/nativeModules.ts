@@ -1,0 +1,5 @@
+import { randomUUID } from 'node:crypto';
+import { vi } from 'vitest';
+
+vi.mock('expo-crypto', () => ({ randomUUID }));
+vi.mock('@/services/device/notices', () => ({ showNotice: vi.fn(), hideNotice: vi.fn() }));
