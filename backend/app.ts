@@ -3,7 +3,7 @@ import cors from '@fastify/cors';
 import etag from '@fastify/etag';
 import helmet from '@fastify/helmet';
 import { sql } from 'drizzle-orm';
-import Fastify from 'fastify';
+import Fastify, { LogController } from 'fastify';
 import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import { MINUTE_MS } from '@/domain/londonTime';
 import { healthSchema, SERVER_TIME_HEADER } from '@/domain/wire/auth';
@@ -41,7 +41,11 @@ function mountApi(api: Api, context: Context) {
     max: context.settings.requestsPerMinute,
     windowMs: MINUTE_MS,
   });
-  const scope = (prefix: string, scheme: Parameters<typeof documentScope>[1], routes: (Routes | undefined)[]) =>
+  const scope = (
+    prefix: string,
+    scheme: Parameters<typeof documentScope>[1],
+    routes: (Routes | undefined)[],
+  ) =>
     api.register(
       async (scoped: Api) => {
         documentScope(scoped, scheme);
@@ -58,15 +62,22 @@ function mountApi(api: Api, context: Context) {
   scope('', undefined, [probeRoutes]);
   scope('', undefined, [limitRate, ...features.map((feature) => feature.publicRoutes)]);
   scope('', 'customer', [limitRate, guardCustomer, ...features.map((feature) => feature.customerRoutes)]);
-  scope('/admin', 'operator', [limitRate, guardOperator, ...features.map((feature) => feature.operatorRoutes)]);
+  scope('/admin', 'operator', [
+    limitRate,
+    guardOperator,
+    ...features.map((feature) => feature.operatorRoutes),
+  ]);
 }
 
 /** Builds the server without listening, so that a caller can add routes first. */
-export async function createApp({ logStream, ...dependencies }: Dependencies): Promise<{ app: Api; context: Context }> {
+export async function createApp({
+  logStream,
+  ...dependencies
+}: Dependencies): Promise<{ app: Api; context: Context }> {
   const { settings } = dependencies;
   const app: Api = Fastify({
     logger: loggerOptions(settings.logLevel, logStream),
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: BODY_LIMIT_BYTES,
     requestTimeout: 5 * MINUTE_MS,
     trustProxy: settings.trustProxy ?? false,
@@ -74,10 +85,16 @@ export async function createApp({ logStream, ...dependencies }: Dependencies): P
   }).withTypeProvider<ZodTypeProvider>();
   const context = { ...dependencies, log: app.log };
 
-  app.setValidatorCompiler(validatorCompiler).setSerializerCompiler(serializerCompiler).setErrorHandler(replyToError);
+  app
+    .setValidatorCompiler(validatorCompiler)
+    .setSerializerCompiler(serializerCompiler)
+    .setErrorHandler(replyToError);
   // The route's pattern stands in for the address, whose query may hold what a customer typed.
   app.addHook('onResponse', ({ log, method, routeOptions }, reply, done) => {
-    log.info({ method, route: routeOptions.url, status: reply.statusCode, ms: Math.round(reply.elapsedTime) }, 'request');
+    log.info(
+      { method, route: routeOptions.url, status: reply.statusCode, ms: Math.round(reply.elapsedTime) },
+      'request',
+    );
     done();
   });
   await app.register(helmet, {
@@ -92,7 +109,11 @@ export async function createApp({ logStream, ...dependencies }: Dependencies): P
   });
   if (settings.allowedOrigins) {
     const methods = ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'];
-    await app.register(cors, { origin: settings.allowedOrigins, methods, exposedHeaders: [SERVER_TIME_HEADER, 'etag'] });
+    await app.register(cors, {
+      origin: settings.allowedOrigins,
+      methods,
+      exposedHeaders: [SERVER_TIME_HEADER, 'etag'],
+    });
   }
   await app.register(etag, { weak: true });
   await app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });

@@ -49,7 +49,10 @@ export function createStore({ storage, tokens, onWriteFailed, clock = Date.now, 
 
   const reducers = Object.entries(parts).map(([key, part]) => [key, part.build(key, storage, onWriteFailed)]);
   const store = configureStore({
-    reducer: combineReducers({ ...Object.fromEntries(reducers), api: api.reducer }) as Reducer<RootState>,
+    reducer: combineReducers({
+      ...Object.fromEntries(reducers),
+      api: api.reducer,
+    }) as unknown as Reducer<RootState>,
     // The development checks walk the whole catalogue on every action.
     middleware: (defaults) =>
       defaults({ thunk: { extraArgument: services }, serializableCheck: false, immutableCheck: false })

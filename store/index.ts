@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { t } from 'i18next';
+import { t } from '@/constants/translations';
 import { watchActivity } from '@/services/device/activity';
 import { showNotice } from '@/services/device/notices';
 import { tokenVault } from '@/services/device/tokens';

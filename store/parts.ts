@@ -2,7 +2,7 @@ import { accountPart } from './account/slice';
 import { basketPart } from './basket/slice';
 import { branchesPart } from './branches/slice';
 import { cardsPart } from './cards/slice';
-import { cataloguePart } from './catalogue/slice';
+import { cataloguePart } from './catalogue/part';
 import { checkoutPart } from './checkout/slice';
 import { connectionPart } from './connection/slice';
 import { favouritesPart } from './favourites/slice';

@@ -5,7 +5,7 @@ import axios, {
   type CreateAxiosDefaults,
   type InternalAxiosRequestConfig,
 } from 'axios';
-import { t } from 'i18next';
+import { t } from '@/constants/translations';
 import { SERVER_TIME_HEADER, type Tokens } from '@/domain/wire/auth';
 import type { ErrorReply } from '@/domain/wire/common';
 import { API_URL } from './address';

@@ -1,4 +1,4 @@
-import { t } from 'i18next';
+import { t } from '@/constants/translations';
 import type { ErrorReply } from '@/domain/wire/common';
 
 /** A failed call, as plain data that can be stored and shown. */

@@ -1,5 +1,4 @@
 import { AxiosError } from 'axios';
-import '@/constants/translations';
 import { readCustomer } from '@/backend/features/account/customers';
 import { startSession } from '@/backend/features/auth/sessions';
 import { createStore } from '../createStore';

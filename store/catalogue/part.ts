@@ -1,0 +1,4 @@
+import { storePart } from '../persist';
+import { catalogueSlice } from './slice';
+
+export const cataloguePart = storePart(catalogueSlice.reducer, { shared: true });
