@@ -1,6 +1,6 @@
-import type { Feature, Routes } from '../../context';
-import { unauthorised } from '../../errors';
+import type { Feature } from '../../context';
+
+export { guardOperator } from './guard';
+export { createOperatorKey, revokeOperatorKey } from './keys';
 
 export const adminFeature: Feature = {};
-
-export const guardOperator: Routes = (api) => api.addHook('onRequest', () => Promise.reject(unauthorised()));
