@@ -1,0 +1,58 @@
+import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { Tappable } from '@/components/ui/Tappable';
+import { colors, radius, shadows, spacing, tones } from '@/constants/theme';
+import { t } from '@/constants/translations';
+import { formatPence } from '@/domain/money';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectBasketProductIds, selectBasketQuote } from '@/store/basket';
+
+export function FloatingBasket() {
+  const count = useAppSelector((state) => selectBasketProductIds(state).length);
+  const totalPence = useAppSelector((state) => selectBasketQuote(state).totals.totalPence);
+  if (count === 0) return null;
+  const total = formatPence(totalPence);
+  return (
+    <Tappable
+      label={t('basket.open', { lines: t('common.lines', { count }), total })}
+      onPress={() => router.navigate('/basket')}
+      style={styles.pill}
+    >
+      <Icon name="cart" size={24} color={colors.onSolid} />
+      <View style={styles.bubble}>
+        <AppText variant="caption" weight="bold" color={colors.onSolid} maxFontSizeMultiplier={1.3}>
+          {count}
+        </AppText>
+      </View>
+      <AppText weight="bold" color={colors.onSolid} maxFontSizeMultiplier={1.3}>
+        {total}
+      </AppText>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: 56,
+    paddingLeft: spacing.lg,
+    paddingRight: 20,
+    borderRadius: radius.round,
+    backgroundColor: tones.info.solid,
+    boxShadow: shadows.floating,
+  },
+  bubble: {
+    minWidth: 20,
+    marginLeft: -spacing.lg,
+    marginTop: -22,
+    paddingHorizontal: 5,
+    paddingVertical: 2,
+    alignItems: 'center',
+    borderRadius: radius.round,
+    backgroundColor: tones.error.solid,
+  },
+});

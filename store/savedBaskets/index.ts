@@ -1,0 +1,15 @@
+export {
+  selectPlacedBaskets,
+  selectSavedBasket,
+  selectSavedBaskets,
+  selectSavedBasketsKnown,
+  selectUnsentChange,
+} from './selectors';
+export {
+  deleteSavedBasket,
+  loadSavedBasket,
+  overwriteSavedBasket,
+  renameSavedBasket,
+  saveBasketAs,
+  setSavedQuantity,
+} from './thunks';
