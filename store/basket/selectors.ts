@@ -4,7 +4,6 @@ import { quoteLines, type PriceBook } from '@/domain/basketQuote';
 import type { Fulfilment } from '@/domain/wire/branches';
 import type { RootState } from '../types';
 import { selectPriceLookup, selectProductLookup } from '../catalogue';
-import { selectAssumedFulfilment } from '../checkout';
 
 const selectHeldLines = (state: RootState) => state.basket.lines;
 
@@ -40,7 +39,7 @@ export const selectBasketQuote = createSelector(
   [
     selectBasketLines,
     selectPriceBook,
-    (state: RootState, fulfilment?: Fulfilment) => fulfilment ?? selectAssumedFulfilment(state),
+    (_state: RootState, fulfilment?: Fulfilment) => fulfilment ?? 'collect',
   ],
   quoteLines,
 );

@@ -1,5 +1,6 @@
 export {
   selectPlacedBaskets,
+  selectProductIdsInBaskets,
   selectSavedBasket,
   selectSavedBaskets,
   selectSavedBasketsKnown,

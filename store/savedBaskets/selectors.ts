@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { SavedBasket } from '@/domain/wire/savedBaskets';
+import { selectBasketProductIds, selectSkippedLines } from '../basket/selectors';
 import type { RootState } from '../types';
 
 const selectUnsent = (state: RootState) => state.savedBaskets.unsent;
@@ -30,4 +31,13 @@ export const selectChangesToSend = createSelector([selectUnsent], (unsent) =>
     .map(([id, change]) => ({ id, ...change }))
     .filter((change) => !change.refusal)
     .sort((a, b) => Number(b.kind === 'delete') - Number(a.kind === 'delete')),
+);
+
+/** Every product that the active basket, its skipped lines or a saved basket has to show. */
+export const selectProductIdsInBaskets = createSelector(
+  [selectBasketProductIds, selectSkippedLines, selectSavedBaskets],
+  (active, skipped, saved) => [
+    ...active,
+    ...[...skipped, ...saved.flatMap((basket) => basket.lines)].map((line) => line.productId),
+  ],
 );

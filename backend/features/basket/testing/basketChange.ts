@@ -1,0 +1,9 @@
+import { randomUUID } from 'node:crypto';
+
+let lastSeq = 0;
+
+/** A body for PUT /basket that sets each of `lines` ({ productId, qty }) as edits made at `at`. */
+export const basketChange = (lines, at, deviceId = randomUUID()) => ({
+  deviceId,
+  edits: lines.map((line) => ({ seq: ++lastSeq, updatedAt: new Date(at).toISOString(), ...line })),
+});
