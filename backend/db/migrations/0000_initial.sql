@@ -34,6 +34,34 @@ CREATE TABLE "sessions" (
 	CONSTRAINT "sessions_refreshHash_unique" UNIQUE("refresh_hash")
 );
 --> statement-breakpoint
+CREATE TABLE "basket_lines" (
+	"basket_id" uuid NOT NULL,
+	"product_id" uuid NOT NULL,
+	"qty" integer NOT NULL,
+	"position" integer DEFAULT 0 NOT NULL,
+	"seen_price_pence" integer,
+	"added_at" bigint DEFAULT 0 NOT NULL,
+	"updated_at" bigint DEFAULT 0 NOT NULL,
+	"device_id" uuid,
+	"ordered_at" bigint,
+	"ordered_qty" integer DEFAULT 0 NOT NULL,
+	"left_over" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "basket_lines_basket_id_product_id_pk" PRIMARY KEY("basket_id","product_id"),
+	CONSTRAINT "basket_line_qty" CHECK (qty between 0 and 999)
+);
+--> statement-breakpoint
+CREATE TABLE "baskets" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"customer_id" uuid NOT NULL,
+	"name" text,
+	"name_key" text,
+	"is_active" boolean NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"last_used_at" timestamp (3) with time zone,
+	"version" integer DEFAULT 1 NOT NULL,
+	"devices" jsonb DEFAULT '[]'::jsonb NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "branches" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"name" text NOT NULL,
@@ -273,6 +301,9 @@ CREATE TABLE "saved_cards" (
 --> statement-breakpoint
 ALTER TABLE "passkeys" ADD CONSTRAINT "passkeys_customer_id_customers_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."customers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_customer_id_customers_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."customers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "basket_lines" ADD CONSTRAINT "basket_lines_basket_id_baskets_id_fk" FOREIGN KEY ("basket_id") REFERENCES "public"."baskets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "basket_lines" ADD CONSTRAINT "basket_lines_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "baskets" ADD CONSTRAINT "baskets_customer_id_customers_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."customers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "closures" ADD CONSTRAINT "closures_branch_id_branches_id_fk" FOREIGN KEY ("branch_id") REFERENCES "public"."branches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "slot_templates" ADD CONSTRAINT "slot_templates_branch_id_branches_id_fk" FOREIGN KEY ("branch_id") REFERENCES "public"."branches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "slots" ADD CONSTRAINT "slots_branch_id_branches_id_fk" FOREIGN KEY ("branch_id") REFERENCES "public"."branches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -293,6 +324,8 @@ ALTER TABLE "payment_attempts" ADD CONSTRAINT "payment_attempts_customer_id_cust
 ALTER TABLE "saved_cards" ADD CONSTRAINT "saved_cards_customer_id_customers_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."customers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "passkeys_customer_id_index" ON "passkeys" USING btree ("customer_id");--> statement-breakpoint
 CREATE INDEX "sessions_customer_id_index" ON "sessions" USING btree ("customer_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "one_active_basket" ON "baskets" USING btree ("customer_id") WHERE is_active;--> statement-breakpoint
+CREATE UNIQUE INDEX "one_basket_per_name" ON "baskets" USING btree ("customer_id","name_key");--> statement-breakpoint
 CREATE INDEX "products_version_id_index" ON "products" USING btree ("version","id");--> statement-breakpoint
 CREATE INDEX "promotions_product_id_ends_at_index" ON "promotions" USING btree ("product_id","ends_at");--> statement-breakpoint
 CREATE INDEX "promotions_ends_at_index" ON "promotions" USING btree ("ends_at");--> statement-breakpoint
