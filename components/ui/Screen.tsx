@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type RefreshControl
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { areas, colors, sizes, spacing, type Area } from '@/constants/theme';
 import { useLayout } from '@/hooks/useLayout';
+import { OfflineBar } from './OfflineBar';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { InViewContext, NoticeFloorContext, TabFrameContext } from './surroundings';
 
@@ -41,6 +42,7 @@ export function Screen({ area, scroll, readable, refreshControl, footer, childre
       <View style={[{ backgroundColor: areas[area].solid, paddingTop: insets.top }, sides]}>
         <ScreenHeader {...header} />
       </View>
+      {inView && <OfflineBar />}
       <View
         style={[styles.fill, sides, { paddingBottom: bodyInset }]}
         onLayout={({ nativeEvent: { layout } }) => setBodyEnd(layout.y + layout.height)}

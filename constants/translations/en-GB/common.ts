@@ -25,10 +25,9 @@ export const common = {
   tabs: { index: 'Home', catalogue: 'Catalogue', favourites: 'Favourites', orders: 'Orders', more: 'More' },
   demo: { short: 'Demo', long: 'Demo: nothing is really ordered or charged' },
   offline: {
-    title: 'Offline',
-    saved: 'Showing what is saved on this device',
-    waiting_one: '{{count}} change waiting',
-    waiting_other: '{{count}} changes waiting',
+    saved: 'Offline · showing saved data',
+    waiting_one: 'Offline · {{count}} change waiting',
+    waiting_other: 'Offline · {{count}} changes waiting',
   },
   notFound: {
     title: 'Not found',

@@ -1,0 +1,29 @@
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { AppProviders } from '@/components/AppProviders';
+import { RootStack } from '@/components/navigation/RootStack';
+import { NoticeLayer } from '@/components/ui/NoticeLayer';
+import { useAppFonts } from '@/hooks/useAppFonts';
+import { keepAppShell } from '@/services/device/appShell';
+
+export { CrashScreen as ErrorBoundary } from '@/components/navigation/CrashScreen';
+
+// A link straight to a product or an order still has the tabs behind it.
+export const unstable_settings = { anchor: '(tabs)' };
+
+void SplashScreen.preventAutoHideAsync();
+
+export default function RootLayout() {
+  const fontsSettled = useAppFonts();
+  useEffect(keepAppShell, []);
+  return (
+    <GestureHandlerRootView>
+      <StatusBar style="light" />
+      <AppProviders>
+        <NoticeLayer>{fontsSettled && <RootStack />}</NoticeLayer>
+      </AppProviders>
+    </GestureHandlerRootView>
+  );
+}

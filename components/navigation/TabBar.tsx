@@ -1,0 +1,73 @@
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { Tappable } from '@/components/ui/Tappable';
+import { colors, sizes, spacing } from '@/constants/theme';
+import { t } from '@/constants/translations';
+import { useLayout } from '@/hooks/useLayout';
+import { DemoMark } from './DemoMark';
+import { TABS } from './tabs';
+
+/** Bottom tabs, or a side rail on a wide tablet. */
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const { wide, short, narrow } = useLayout();
+  const frame = wide
+    ? [styles.rail, { width: sizes.rail + insets.left, paddingTop: insets.top + spacing.lg }]
+    : [styles.bar, { paddingRight: insets.right }];
+
+  function open(name: string) {
+    const target = state.routes.find((route) => route.name === name)?.key;
+    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    navigation.navigate(name);
+  }
+
+  return (
+    <View style={[frame, { paddingLeft: insets.left, paddingBottom: insets.bottom }]}>
+      {!wide && !short && <DemoMark />}
+      <View role="tablist" style={wide ? styles.column : styles.row}>
+        {TABS.map(({ name, icon }) => {
+          const selected = state.routes[state.index]?.name === name;
+          const color = selected ? colors.link : colors.textSecondary;
+          const label = t(`common.tabs.${name}`);
+          return (
+            <Tappable
+              key={name}
+              role="tab"
+              label={label}
+              aria-selected={selected}
+              onPress={() => open(name)}
+              style={[styles.tab, wide ? styles.railTab : styles.barTab, short && styles.shortTab]}
+            >
+              <Icon name={icon} size={24} color={color} />
+              <AppText
+                weight="semibold"
+                color={color}
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.1}
+                style={narrow ? styles.narrowLabel : styles.label}
+              >
+                {label}
+              </AppText>
+            </Tappable>
+          );
+        })}
+      </View>
+      {wide && <DemoMark brief />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { backgroundColor: colors.card, borderTopWidth: 1, borderTopColor: colors.border },
+  rail: { backgroundColor: colors.card, borderRightWidth: 1, borderRightColor: colors.border },
+  row: { flexDirection: 'row', width: '100%', maxWidth: 720, alignSelf: 'center' },
+  column: { flex: 1 },
+  tab: { alignItems: 'center', justifyContent: 'center', gap: 3 },
+  barTab: { flex: 1, minHeight: 60 },
+  railTab: { minHeight: 76 },
+  shortTab: { flexDirection: 'row', gap: spacing.sm, minHeight: sizes.target },
+  // Five labels share the width, so like the system's own tab bars they barely grow with the text size.
+  label: { fontSize: 12, lineHeight: 16 },
+  narrowLabel: { fontSize: 11, lineHeight: 16 },
+});

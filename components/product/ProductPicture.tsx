@@ -1,0 +1,52 @@
+import { Image } from 'expo-image';
+import { useState } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Icon } from '@/components/ui/Icon';
+import { colors, radius } from '@/constants/theme';
+import { unavailableReason } from '@/domain/availability';
+import { useAppSelector } from '@/hooks/useStore';
+import { absoluteUrl } from '@/services/api/address';
+import { selectProduct } from '@/store/catalogue';
+
+interface Props {
+  productId: string;
+  /** The frame is this size before the picture arrives, so lists never jump. */
+  size?: number;
+  /** Which of the product's pictures to show. */
+  index?: number;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function ProductPicture({ productId, size = 44, index = 0, style }: Props) {
+  const product = useAppSelector((state) => selectProduct(state, productId));
+  const [broken, setBroken] = useState<string>();
+  const url = product?.imageUrls[index];
+  const faded = product && unavailableReason(product);
+  return (
+    <View aria-hidden style={[styles.frame, { width: size, height: size }, style]}>
+      {url && url !== broken ? (
+        <Image
+          source={absoluteUrl(url)}
+          recyclingKey={url}
+          contentFit="contain"
+          accessibilityLabel=""
+          onError={() => setBroken(url)}
+          style={[styles.picture, faded && styles.faded]}
+        />
+      ) : (
+        <Icon name="cube-outline" size={Math.round(size * 0.45)} color={colors.pale} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.control,
+    backgroundColor: colors.quiet,
+  },
+  picture: { width: '82%', height: '82%' },
+  faded: { opacity: 0.35 },
+});

@@ -1,0 +1,99 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { Highlighted } from '@/components/ui/Highlighted';
+import { Tappable } from '@/components/ui/Tappable';
+import { colors, spacing, tones } from '@/constants/theme';
+import { t } from '@/constants/translations';
+import { unavailableReason } from '@/domain/availability';
+import { useLayout } from '@/hooks/useLayout';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectProduct } from '@/store/catalogue';
+import { openProduct } from './openProduct';
+import { ProductPicture } from './ProductPicture';
+import { ProductPrice } from './ProductPrice';
+
+interface Props {
+  productId: string;
+  /** Text under the price, as a string or `AppText`s. It is part of the link to the product, so it holds no control. */
+  note?: ReactNode;
+  /** A stepper or a button, at the end of the row. */
+  trailing?: ReactNode;
+  /** Under the row, outside its link. */
+  below?: ReactNode;
+  /** A search to mark in the name. */
+  highlight?: string;
+  picture?: boolean;
+  /** Replaces opening the product's page. */
+  onOpen?: () => void;
+  style?: StyleProp<ViewStyle>;
+  testID?: string;
+}
+
+const PICTURE = 44;
+
+export function ProductRow({
+  productId,
+  note,
+  trailing,
+  below,
+  highlight,
+  picture = true,
+  onOpen,
+  style,
+  testID,
+}: Props) {
+  const { narrow, largeText } = useLayout();
+  const product = useAppSelector((state) => selectProduct(state, productId));
+  const unavailable = product && unavailableReason(product);
+  const pictured = picture && !narrow;
+  const name = product?.name ?? t('product.unknown');
+  return (
+    <View testID={testID} style={[styles.item, style]}>
+      <View style={largeText ? styles.stack : styles.row}>
+        <Tappable
+          role="link"
+          onPress={onOpen ?? (() => openProduct(productId))}
+          style={[styles.link, !largeText && styles.fill]}
+        >
+          {pictured && <ProductPicture productId={productId} size={PICTURE} />}
+          <View style={styles.fill}>
+            <AppText variant="label" color={unavailable && colors.textSecondary} numberOfLines={4}>
+              {highlight ? <Highlighted text={name} query={highlight} /> : name}
+            </AppText>
+            {product && (
+              <AppText variant="secondary">
+                {product.packSize && `${product.packSize} · `}
+                <ProductPrice productId={productId} muted={Boolean(unavailable)} />
+              </AppText>
+            )}
+            {unavailable ? (
+              <AppText variant="caption" weight="semibold" color={colors.error}>
+                {t(`common.unavailable.${unavailable}`)}
+              </AppText>
+            ) : (
+              product?.stockState === 'low' && (
+                <AppText variant="caption" weight="semibold" color={tones.warning.text}>
+                  {t('product.stock.low')}
+                </AppText>
+              )
+            )}
+            {typeof note === 'string' ? note !== '' && <AppText variant="caption">{note}</AppText> : note}
+          </View>
+        </Tappable>
+        {trailing ? <View style={largeText && styles.end}>{trailing}</View> : null}
+      </View>
+      {below ? <View style={pictured && styles.indented}>{below}</View> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  item: { padding: 10, backgroundColor: colors.card },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  stack: { gap: spacing.sm },
+  link: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  fill: { flex: 1 },
+  end: { alignSelf: 'flex-end', maxWidth: '100%' },
+  indented: { paddingLeft: PICTURE + 10 },
+});

@@ -1,0 +1,4 @@
+import { router } from 'expo-router';
+
+// Navigating, unlike pushing, makes a double tap harmless.
+export const openProduct = (id: string) => router.navigate(`/product/${id}`);

@@ -1,0 +1,2 @@
+/** A phone app is installed whole, so there is nothing to keep. */
+export function keepAppShell() {}
