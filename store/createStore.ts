@@ -5,6 +5,7 @@ import { createHttp, type TokenVault } from '@/services/api/client';
 import { api } from './api';
 import { clockCorrected, connectionChanged } from './connection/slice';
 import { parts } from './parts';
+import { forgetCustomer } from './session';
 import { sessionExpired } from './session/slice';
 import { createScheduler } from './sync/scheduler';
 import { syncers } from './sync/syncers';
@@ -37,7 +38,10 @@ export function createStore({ storage, tokens, onWriteFailed, clock = Date.now, 
         store.dispatch(clockCorrected(Math.round(serverTime - clock())));
       },
       onNoAnswer: () => setOffline(true),
-      onSessionRefused: () => void store.dispatch(sessionExpired()),
+      onSessionRefused(accountDeleted) {
+        if (accountDeleted) void store.dispatch(forgetCustomer());
+        else store.dispatch(sessionExpired());
+      },
     }),
     flush: async () => void (await persistor.flush()),
     sync: (name) => scheduler.sync(name),

@@ -9,7 +9,7 @@ import { t } from '@/constants/translations';
 import { SERVER_TIME_HEADER, type Tokens } from '@/domain/wire/auth';
 import type { ErrorReply } from '@/domain/wire/common';
 import { API_URL } from './address';
-import { ApiError } from './errors';
+import { ApiError, failureOf } from './errors';
 
 export type Http = AxiosInstance;
 
@@ -24,7 +24,7 @@ interface HttpOptions {
   /** The server answered. `serverTime` is its clock, when the reply came quickly enough to set ours by. */
   onAnswer: (serverTime?: number) => void;
   onNoAnswer: () => void;
-  onSessionRefused: () => void;
+  onSessionRefused: (accountDeleted: boolean) => void;
 }
 
 interface Call extends InternalAxiosRequestConfig {
@@ -59,7 +59,8 @@ export function createHttp({ tokens, transport, onAnswer, onNoAnswer, onSessionR
       await tokens.write(data);
     } catch (error) {
       await requireSameSession(call);
-      if (error instanceof ApiError && error.failure.code === 'unauthorised') onSessionRefused();
+      const { status, code } = failureOf(error);
+      if (status === 401 && code !== 'unreachable') onSessionRefused(code === 'account_deleted');
       throw error;
     }
   }

@@ -6,6 +6,7 @@ import {
   patchCustomer,
   putAddress,
 } from '@/services/api/account';
+import { failureOf } from '@/services/api/errors';
 import { forgetCustomer } from '../session';
 import { customerReceived } from '../session/slice';
 import type { AppThunk, RootState } from '../types';
@@ -40,6 +41,9 @@ export const removeAddress =
 export const deleteMyData =
   (): AppThunk<Promise<void>> =>
   async (dispatch, _getState, { http }) => {
-    await deleteCustomer(http);
+    await deleteCustomer(http).catch((error: unknown) => {
+      // The reply to an earlier try was lost.
+      if (failureOf(error).code !== 'account_deleted') throw error;
+    });
     await dispatch(forgetCustomer());
   };

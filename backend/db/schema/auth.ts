@@ -1,12 +1,13 @@
-import { bigint, index, integer, pgTable, text } from 'drizzle-orm/pg-core';
+import { bigint, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant, randomId } from './columns';
-import { customerRef } from './customers';
+import { customerRef, customers } from './customers';
 
 export const sessions = pgTable(
   'sessions',
   {
     id: randomId(),
-    customerId: customerRef(),
+    /** Null once the account is deleted, which tells a device that comes back to wipe itself. */
+    customerId: uuid().references(() => customers.id),
     refreshHash: text().notNull().unique(),
     expiresAt: instant().notNull(),
   },

@@ -1,5 +1,10 @@
 import { eq, inArray, lte } from 'drizzle-orm';
-import { passcodeAnswerSchema, passcodeRequestSchema, signInReplySchema, tokensSchema } from '@/domain/wire/auth';
+import {
+  passcodeAnswerSchema,
+  passcodeRequestSchema,
+  signInReplySchema,
+  tokensSchema,
+} from '@/domain/wire/auth';
 import type { Feature } from '../../context';
 import { allowances, passcodes, passkeyChallenges, passkeys, sessions } from '../../db/schema/auth';
 import { allowanceKey, keyedHash } from '../../http/allowances';
@@ -42,10 +47,14 @@ export const authFeature: Feature = {
       (request) => refreshSession(context, bearerOf(request)),
     );
 
-    api.post('/auth/sign-out', { schema: { summary: 'End this session', security } }, async (request, reply) => {
-      await endSession(context, bearerOf(request));
-      return reply.code(204).send();
-    });
+    api.post(
+      '/auth/sign-out',
+      { schema: { summary: 'End this session', security } },
+      async (request, reply) => {
+        await endSession(context, bearerOf(request));
+        return reply.code(204).send();
+      },
+    );
 
     passkeySignInRoutes(api, context);
   },
@@ -66,7 +75,7 @@ export const authFeature: Feature = {
 
   async forgetCustomer(tx, customerId, context) {
     const email = (await readCustomer(tx, customerId)).email ?? '';
-    await tx.delete(sessions).where(eq(sessions.customerId, customerId));
+    await tx.update(sessions).set({ customerId: null }).where(eq(sessions.customerId, customerId));
     await tx.delete(passkeys).where(eq(passkeys.customerId, customerId));
     await tx.delete(passcodes).where(eq(passcodes.emailHash, keyedHash(context, email)));
     const keys = PER_EMAIL.map((allowance) => allowanceKey(context, allowance, email));

@@ -7,7 +7,7 @@ import type { Tokens } from '@/domain/wire/auth';
 import type { Context, Routes } from '../../context';
 import { onlyRow, statement } from '../../db/database';
 import { sessions } from '../../db/schema/auth';
-import { unauthorised } from '../../errors';
+import { Refusal, unauthorised } from '../../errors';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -18,13 +18,17 @@ declare module 'fastify' {
 const ACCESS_MS = 15 * MINUTE_MS;
 const IDLE_SESSION_MS = 90 * DAY_MS;
 
-export const bearerOf = (request: FastifyRequest) => /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
+export const bearerOf = (request: FastifyRequest) =>
+  /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
 
 /** Enough for a long random token, which cannot be guessed from its hash. */
 export const tokenHash = (token: string) => createHash('sha256').update(token).digest('base64url');
 
 const signingKey = ({ settings }: Context) =>
-  webcrypto.subtle.importKey('raw', Buffer.from(settings.secret), { name: 'HMAC', hash: 'SHA-256' }, false, ['sign', 'verify']);
+  webcrypto.subtle.importKey('raw', Buffer.from(settings.secret), { name: 'HMAC', hash: 'SHA-256' }, false, [
+    'sign',
+    'verify',
+  ]);
 
 const fromNow = ({ now }: Context, ms: number) => new Date(now().getTime() + ms);
 
@@ -40,7 +44,11 @@ export async function startSession(context: Context, customerId: string): Promis
   const refreshToken = randomBytes(32).toString('base64url');
   const session = await context.db
     .insert(sessions)
-    .values({ customerId, refreshHash: tokenHash(refreshToken), expiresAt: fromNow(context, IDLE_SESSION_MS) })
+    .values({
+      customerId,
+      refreshHash: tokenHash(refreshToken),
+      expiresAt: fromNow(context, IDLE_SESSION_MS),
+    })
     .returning();
   return { accessToken: await accessTokenFor(context, onlyRow(session).id), refreshToken };
 }
@@ -53,6 +61,7 @@ export async function refreshSession(context: Context, refreshToken: string): Pr
     .where(and(eq(sessions.refreshHash, tokenHash(refreshToken)), gt(sessions.expiresAt, context.now())))
     .returning();
   if (!session) throw unauthorised();
+  if (!session.customerId) throw new Refusal(401, 'account_deleted', 'This account has been deleted');
   return { accessToken: await accessTokenFor(context, session.id), refreshToken };
 }
 
@@ -61,7 +70,7 @@ export const endSession = ({ db }: Context, refreshToken: string) =>
 
 const sessionOwner = statement<{ customerId: string }>(
   'session_owner',
-  'select customer_id as "customerId" from sessions where id = $1',
+  'select customer_id as "customerId" from sessions where id = $1 and customer_id is not null',
 );
 
 /** Looks the session up on every request, so that signing out or deleting the account takes effect at once. */

@@ -1,0 +1,5 @@
+export const postcodeKeyboard = {
+  autoComplete: 'postal-code',
+  autoCapitalize: 'characters',
+  autoCorrect: false,
+} as const;

@@ -1,0 +1,53 @@
+import { StatusBar } from 'expo-status-bar';
+import type { ComponentProps, ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { AppText } from '@/components/ui/AppText';
+import { IconBadge } from '@/components/ui/IconBadge';
+import { areas, colors, radius, shadows, spacing } from '@/constants/theme';
+
+interface Props {
+  icon: ComponentProps<typeof IconBadge>['icon'];
+  title: string;
+  intro: string;
+  children: ReactNode;
+}
+
+export function AuthCard({ icon, title, intro, children }: Props) {
+  return (
+    <SafeAreaView role="main" style={styles.page}>
+      <StatusBar style="light" />
+      <KeyboardAvoidingView behavior="padding" style={styles.page}>
+        <ScrollView contentContainerStyle={styles.centre} keyboardShouldPersistTaps="handled">
+          <View style={styles.card}>
+            <View style={styles.heading}>
+              <IconBadge icon={icon} tone="info" size={64} round />
+              <AppText role="heading" variant="title" align="center">
+                {title}
+              </AppText>
+              <AppText color={colors.textSecondary} align="center">
+                {intro}
+              </AppText>
+            </View>
+            {children}
+          </View>
+        </ScrollView>
+      </KeyboardAvoidingView>
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, backgroundColor: areas.home.solid },
+  centre: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.lg },
+  card: {
+    width: '100%',
+    maxWidth: 440,
+    gap: spacing.lg,
+    padding: spacing.xl,
+    borderRadius: radius.dialog,
+    backgroundColor: colors.card,
+    boxShadow: shadows.floating,
+  },
+  heading: { alignItems: 'center', gap: spacing.sm },
+});
