@@ -28,7 +28,7 @@ CREATE TABLE "passkeys" (
 --> statement-breakpoint
 CREATE TABLE "sessions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
-	"customer_id" uuid NOT NULL,
+	"customer_id" uuid,
 	"refresh_hash" text NOT NULL,
 	"expires_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "sessions_refreshHash_unique" UNIQUE("refresh_hash")
