@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FloatingBasket } from '@/components/basket/FloatingBasket';
+import { TabFrameContext } from '@/components/ui/surroundings';
+import { sizes } from '@/constants/theme';
+import { useLayout } from '@/hooks/useLayout';
+import { Scene } from './Scene';
+import { hasBasketPane } from './tabs';
+
+interface Props {
+  name: string;
+  children: ReactNode;
+}
+
+/** Each tab reserves its own room for the basket pane, so that switching tabs never reflows a hidden list. */
+export function TabScene({ name, children }: Props) {
+  const { wide } = useLayout();
+  const safeArea = useSafeAreaInsets();
+  const pane = wide && hasBasketPane(name);
+  const insets = wide
+    ? { ...safeArea, left: 0, right: pane ? 0 : safeArea.right }
+    : { ...safeArea, bottom: 0 };
+  return (
+    <TabFrameContext value={{ insets, floating: pane ? null : <FloatingBasket /> }}>
+      <View style={[styles.scene, pane && { marginRight: sizes.pane + safeArea.right }]}>
+        <Scene>{children}</Scene>
+      </View>
+    </TabFrameContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  scene: { flex: 1 },
+});

@@ -1,0 +1,31 @@
+import { ScrollView, StyleSheet } from 'react-native';
+import { spacing } from '@/constants/theme';
+import { useLayout } from '@/hooks/useLayout';
+import { ProductTile, ROOMY_TILE_WIDTH } from './ProductTile';
+
+interface Props {
+  productIds: readonly string[];
+}
+
+/** A short row of tiles that scrolls sideways, out through the page's gutters. */
+export function ProductStrip({ productIds }: Props) {
+  const { largeText } = useLayout();
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.strip}
+      contentContainerStyle={styles.tiles}
+    >
+      {productIds.map((id) => (
+        <ProductTile key={id} productId={id} width={ROOMY_TILE_WIDTH * (largeText ? 1.4 : 1)} />
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flexGrow: 0, marginHorizontal: -spacing.lg },
+  tiles: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: 2, paddingBottom: spacing.xs },
+});

@@ -1,0 +1,100 @@
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { BasketStepper } from '@/components/basket/BasketStepper';
+import { AppText } from '@/components/ui/AppText';
+import { Highlighted } from '@/components/ui/Highlighted';
+import { Pill } from '@/components/ui/Pill';
+import { Tappable } from '@/components/ui/Tappable';
+import { colors, radius, shadows, sizes, spacing, tones } from '@/constants/theme';
+import { t } from '@/constants/translations';
+import { unavailableReason } from '@/domain/availability';
+import { useLayout } from '@/hooks/useLayout';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectBasketQuantity } from '@/store/basket';
+import { selectPrice, selectProduct } from '@/store/catalogue';
+import { openProduct } from './openProduct';
+import { ProductPicture } from './ProductPicture';
+import { ProductPrice } from './ProductPrice';
+
+interface Props {
+  productId: string;
+  /** Decides whether a whole stepper fits. */
+  width: number;
+  /** A search to mark in the name. */
+  highlight?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+const PADDING = 10;
+
+/** The narrowest tile that holds a whole stepper. */
+export const ROOMY_TILE_WIDTH = sizes.stepper + 2 * PADDING;
+
+export function ProductTile({ productId, width, highlight, style }: Props) {
+  const { largeText } = useLayout();
+  const product = useAppSelector((state) => selectProduct(state, productId));
+  const onOffer = useAppSelector((state) => Boolean(selectPrice(state, productId)?.endsAt));
+  const inBasket = useAppSelector((state) => selectBasketQuantity(state, productId) > 0);
+  if (!product) return null;
+
+  const unavailable = unavailableReason(product);
+  const compact = width < ROOMY_TILE_WIDTH;
+  const stacked = Boolean(unavailable) || largeText || (inBasket && !compact);
+  return (
+    <View testID="product-tile" style={[styles.tile, { width }, style]}>
+      <Tappable role="link" onPress={() => openProduct(productId)} style={styles.link}>
+        <ProductPicture productId={productId} size={84} style={styles.picture} />
+        <AppText
+          variant="secondary"
+          weight="semibold"
+          color={unavailable ? colors.textSecondary : colors.text}
+          numberOfLines={largeText ? 4 : 3}
+          style={styles.name}
+        >
+          {highlight ? <Highlighted text={product.name} query={highlight} /> : product.name}
+        </AppText>
+        <AppText variant="caption">
+          {product.packSize}
+          {!unavailable && product.stockState === 'low' && (
+            <AppText variant="caption" weight="semibold" color={tones.warning.text}>
+              {` · ${t('product.stock.low')}`}
+            </AppText>
+          )}
+        </AppText>
+        {onOffer && <Pill label={t('product.offer')} tone="warning" style={styles.offer} />}
+      </Tappable>
+      <View style={[styles.buy, stacked ? styles.stacked : styles.inline]}>
+        <View style={styles.price}>
+          <ProductPrice
+            productId={productId}
+            variant={compact ? 'secondary' : 'body'}
+            muted={Boolean(unavailable)}
+          />
+        </View>
+        {unavailable ? (
+          <Pill label={t(`common.unavailable.${unavailable}`)} tone="error" style={styles.reason} />
+        ) : (
+          <BasketStepper productId={productId} compact={compact} />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    padding: PADDING,
+    borderRadius: radius.card,
+    backgroundColor: colors.card,
+    boxShadow: shadows.card,
+  },
+  link: { flexGrow: 1, gap: 2 },
+  picture: { width: '100%', marginBottom: spacing.xs },
+  name: { flexGrow: 1, minHeight: 38 },
+  offer: { position: 'absolute', top: spacing.xs, left: spacing.xs },
+  // As tall with a plus as with a stepper, so that adding never moves the grid.
+  buy: { minHeight: sizes.target + 24, gap: 2 },
+  inline: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  stacked: { justifyContent: 'space-between' },
+  price: { flexShrink: 1 },
+  reason: { marginBottom: spacing.md },
+});
