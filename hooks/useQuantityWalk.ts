@@ -1,0 +1,80 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useState, type RefObject } from 'react';
+import { Keyboard, type TextInputKeyPressEvent } from 'react-native';
+
+type List = Pick<FlashListRef<unknown>, 'getLayout' | 'getWindowSize' | 'scrollToOffset'>;
+
+interface Stop {
+  id: string;
+  /** Its place in the list's data. */
+  index: number;
+}
+
+interface Focusable {
+  focus: () => void;
+}
+
+/** The row being typed in rests this far down the list, clear of the keyboard with the next rows in sight. */
+const RESTING_PLACE = 0.25;
+
+function createWalk(list: RefObject<List | null>, after: RefObject<Focusable | null>) {
+  const fields = new Map<string, Focusable>();
+  let stops: readonly Stop[] = [];
+  let awaited: string | undefined;
+
+  function step(from: string, by: 1 | -1): boolean {
+    const stop = stops[stops.findIndex(({ id }) => id === from) + by];
+    if (!stop) return false;
+    const field = fields.get(stop.id);
+    awaited = field ? undefined : stop.id;
+    field?.focus();
+    const top = list.current?.getLayout(stop.index)?.y ?? 0;
+    const offset = Math.max(0, top - (list.current?.getWindowSize().height ?? 0) * RESTING_PLACE);
+    list.current?.scrollToOffset({ offset, animated: false });
+    return true;
+  }
+
+  function next(from: string) {
+    if (step(from, 1)) return;
+    Keyboard.dismiss();
+    after.current?.focus();
+  }
+
+  return {
+    setStops(latest: readonly Stop[]) {
+      stops = latest;
+    },
+    /** Call in an effect while the row is drawn, and return the result. */
+    attach(id: string, field: Focusable) {
+      fields.set(id, field);
+      if (awaited === id) {
+        awaited = undefined;
+        field.focus();
+      }
+      return () => void fields.delete(id);
+    },
+    next,
+    onKeyPress(from: string, event: TextInputKeyPressEvent) {
+      if (event.nativeEvent.key !== 'Tab') return;
+      const backwards = 'shiftKey' in event.nativeEvent && event.nativeEvent.shiftKey;
+      if (!backwards) next(from);
+      if (!backwards || step(from, -1)) event.preventDefault();
+    },
+  };
+}
+
+export type QuantityWalk = ReturnType<typeof createWalk>;
+
+/**
+ * Lets "next", Enter and Tab walk a list's quantity fields, and then go to `after`. The browser cannot: a
+ * recycled list's rows are out of document order, and the next one may not be drawn yet.
+ */
+export function useQuantityWalk(
+  list: RefObject<List | null>,
+  stops: readonly Stop[],
+  after: RefObject<Focusable | null>,
+): QuantityWalk {
+  const [walk] = useState(() => createWalk(list, after));
+  useEffect(() => walk.setStops(stops), [walk, stops]);
+  return walk;
+}
