@@ -176,6 +176,16 @@ CREATE TABLE "customers" (
 	CONSTRAINT "customers_authSubject_unique" UNIQUE("auth_subject")
 );
 --> statement-breakpoint
+CREATE TABLE "favourites" (
+	"customer_id" uuid NOT NULL,
+	"product_id" uuid NOT NULL,
+	"default_qty" integer NOT NULL,
+	"position" integer NOT NULL,
+	"added_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "favourites_customer_id_product_id_pk" PRIMARY KEY("customer_id","product_id")
+);
+--> statement-breakpoint
 CREATE TABLE "import_batches" (
 	"import_id" uuid NOT NULL,
 	"position" integer NOT NULL,
@@ -299,6 +309,14 @@ CREATE TABLE "saved_cards" (
 	CONSTRAINT "card_saved_once" UNIQUE("customer_id","fingerprint")
 );
 --> statement-breakpoint
+CREATE TABLE "peer_purchase_stats" (
+	"business_type" text,
+	"product_id" uuid NOT NULL,
+	"order_count" integer NOT NULL,
+	"period_end" date NOT NULL,
+	CONSTRAINT "peer_purchase_stats_businessType_productId_unique" UNIQUE NULLS NOT DISTINCT("business_type","product_id")
+);
+--> statement-breakpoint
 ALTER TABLE "passkeys" ADD CONSTRAINT "passkeys_customer_id_customers_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."customers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_customer_id_customers_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."customers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "basket_lines" ADD CONSTRAINT "basket_lines_basket_id_baskets_id_fk" FOREIGN KEY ("basket_id") REFERENCES "public"."baskets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -313,6 +331,8 @@ ALTER TABLE "products" ADD CONSTRAINT "products_nutrient_ref_nutrient_panels_id_
 ALTER TABLE "promotions" ADD CONSTRAINT "promotions_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "addresses" ADD CONSTRAINT "addresses_customer_id_customers_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."customers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "customers" ADD CONSTRAINT "customers_default_branch_id_branches_id_fk" FOREIGN KEY ("default_branch_id") REFERENCES "public"."branches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "favourites" ADD CONSTRAINT "favourites_customer_id_customers_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."customers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "favourites" ADD CONSTRAINT "favourites_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "operator_changes" ADD CONSTRAINT "operator_changes_key_id_operator_keys_id_fk" FOREIGN KEY ("key_id") REFERENCES "public"."operator_keys"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "order_events" ADD CONSTRAINT "order_events_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "order_lines" ADD CONSTRAINT "order_lines_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
