@@ -3,18 +3,22 @@ import { build } from 'esbuild';
 import { copyDemoPictures } from '../demoPictures';
 import type { Step } from './freshness';
 
-const BUNDLE = 'dist/server/larder.mjs';
+const CODE = 'dist/server';
 const MIGRATIONS = 'dist/migrations';
 const PICTURES = 'dist/demo-pictures';
 
 export const server: Step = {
   name: 'server',
   inputs: ['backend', 'domain', 'package-lock.json', 'scripts/build', 'scripts/demoPictures.ts'],
-  outputs: [BUNDLE, MIGRATIONS, PICTURES],
+  outputs: [`${CODE}/larder.mjs`, MIGRATIONS, PICTURES],
   async run() {
+    for (const folder of [CODE, MIGRATIONS, PICTURES]) rmSync(folder, { recursive: true, force: true });
     await build({
       entryPoints: ['backend/cli/larder.ts'],
-      outfile: BUNDLE,
+      outdir: CODE,
+      outExtension: { '.js': '.mjs' },
+      // Each command then loads only the packages that it uses.
+      splitting: true,
       bundle: true,
       packages: 'external',
       platform: 'node',
@@ -22,8 +26,7 @@ export const server: Step = {
       target: 'node20',
       logLevel: 'warning',
     });
-    rmSync(MIGRATIONS, { recursive: true, force: true });
     cpSync('backend/db/migrations', MIGRATIONS, { recursive: true });
-    await copyDemoPictures(PICTURES);
+    copyDemoPictures(PICTURES);
   },
 };
