@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
-import { profileSchema } from '@/domain/wire/account';
+import { profileSchema, type Profile } from '@/domain/wire/account';
 import { changeAccount } from '@/store/account';
 import { selectCustomer } from '@/store/session';
 import { useRequest } from './useRequest';
@@ -10,7 +10,7 @@ export function useProfileForm(onSaved?: () => void) {
   const dispatch = useAppDispatch();
   const customer = useAppSelector(selectCustomer);
   const { run, busy, failure } = useRequest();
-  const form = useForm({
+  const form = useForm<Profile>({
     resolver: zodResolver(profileSchema),
     mode: 'onTouched',
     defaultValues: {

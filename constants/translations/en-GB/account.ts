@@ -26,6 +26,7 @@ export const account = {
   profileSaved: 'Profile saved',
   notSaved: 'That was not saved',
   addresses: 'Delivery addresses',
+  addressesNotLoaded: 'Could not load your addresses',
   noAddresses: 'No addresses yet',
   noAddressesHint: 'Add the door where you take deliveries.',
   addAddress: 'Add an address',

@@ -1,0 +1,3 @@
+import { chromiumPath, postgresBinDir } from './programs';
+
+console.log(`Chromium: ${chromiumPath()}\nPostgreSQL: ${postgresBinDir()}`);
