@@ -49,9 +49,11 @@ export function centresFromDistrictList(list: string, places: readonly Place[]):
   const unknown = new Set<string>();
   for (const line of list.split('\n').filter((text) => text.trim() && !text.startsWith('#'))) {
     const zones = parseArea(line.trim());
-    const neighbours = zones.flatMap(([, name]) => namesakes.get(name) ?? []);
     const remoteness = (place: Place) =>
-      neighbours.reduce((sum, other) => sum + Math.hypot(other.lat - place.lat, other.lng - place.lng), 0);
+      zones.reduce((sum, [, name]) => {
+        const gaps = namesakes.get(name)?.map(({ lat, lng }) => Math.hypot(lat - place.lat, lng - place.lng));
+        return sum + Math.min(...(gaps ?? [0]));
+      }, 0);
     for (const [zone, name] of zones) {
       if (zone in centres) throw new Error(`${zone} is in the district list twice`);
       const [place] = namesakes.get(name)?.toSorted((a, b) => remoteness(a) - remoteness(b)) ?? [];
