@@ -119,6 +119,7 @@ export type PackedRows = z.infer<typeof packedRowsSchema>;
 
 export const changesSchema = packedRowsSchema.extend({
   cursor: z.string().describe('Send this next time'),
+  revision: z.string().describe('Differs after any change, to categories and promotions too'),
   more: z.boolean().describe('Ask again at once'),
   reset: z
     .boolean()

@@ -1,11 +1,23 @@
-import { bigint, boolean, doublePrecision, index, integer, jsonb, pgTable, text, uuid, type AnyPgColumn } from 'drizzle-orm/pg-core';
+import { sql } from 'drizzle-orm';
+import {
+  bigint,
+  boolean,
+  doublePrecision,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  text,
+  uuid,
+  type AnyPgColumn,
+} from 'drizzle-orm/pg-core';
 import { STOCK_STATES, type Nutrients } from '../../../domain/wire/catalogue';
 import { instant, randomId } from './columns';
 
-/** One row, which every change to the catalogue locks and advances. */
+/** One row for each change. The stamp tells a version from one of the same number in a restored database. */
 export const catalogueVersions = pgTable('catalogue_versions', {
-  id: integer().primaryKey(),
-  version: bigint({ mode: 'number' }).notNull(),
+  version: bigint({ mode: 'number' }).primaryKey(),
+  stamp: uuid().notNull().defaultRandom(),
 });
 
 export const categories = pgTable('categories', {
@@ -44,7 +56,13 @@ export const products = pgTable(
     /** The catalogue version that last changed this row. */
     version: bigint({ mode: 'number' }).notNull(),
   },
-  (table) => [index().on(table.version, table.id)],
+  (table) => [
+    index().on(table.version),
+    index('products_listing_index')
+      .on(sql`lower(${table.name})`, table.id)
+      .where(sql`active`),
+    index('products_category_listing_index').on(table.categoryId, sql`lower(${table.name})`, table.id),
+  ],
 );
 
 export const productRef = () =>
