@@ -3,6 +3,7 @@ import type { CreateAxiosDefaults } from 'axios';
 import { persistStore, type Storage } from 'redux-persist';
 import { createHttp, type TokenVault } from '@/services/api/client';
 import { api } from './api';
+import { createCatalogueCache } from './catalogue/cache';
 import { clockCorrected, connectionChanged } from './connection/slice';
 import { parts } from './parts';
 import { forgetCustomer } from './session';
@@ -13,6 +14,8 @@ import type { AppDispatch, RootState, Services } from './types';
 
 export interface Device {
   storage: Storage;
+  /** Where the range is cached, if not in `storage`. */
+  bulkStorage?: Storage;
   tokens: TokenVault;
   onWriteFailed: () => void;
   clock?: () => number;
@@ -22,12 +25,16 @@ export interface Device {
 // Network jitter moves each estimate a little, and a correction is a write to the device.
 const CLOCK_TOLERANCE_MS = 1000;
 
-export function createStore({ storage, tokens, onWriteFailed, clock = Date.now, transport }: Device) {
+export function createStore({ tokens, onWriteFailed, clock = Date.now, transport, ...device }: Device) {
+  const catalogueCache = createCatalogueCache(device.storage, device.bulkStorage ?? device.storage);
+  const storage = catalogueCache.essentialStorage;
+
   function setOffline(offline: boolean) {
     if (store.getState().connection.offline !== offline) store.dispatch(connectionChanged({ offline }));
   }
 
   const services: Services = {
+    catalogueCache,
     tokens,
     http: createHttp({
       tokens,

@@ -1,6 +1,7 @@
 import type { ThunkAction, ThunkDispatch, TypedStartListening, UnknownAction } from '@reduxjs/toolkit';
 import type { Http, TokenVault } from '@/services/api/client';
 import type { api } from './api';
+import type { CatalogueCache } from './catalogue/cache';
 import type { parts } from './parts';
 import type { StorePart } from './persist';
 
@@ -14,6 +15,7 @@ export type RootState = {
 export interface Services {
   http: Http;
   tokens: TokenVault;
+  catalogueCache: CatalogueCache;
   /** Resolves once the state as it stands has been written to the device. */
   flush: () => Promise<void>;
   /** Sends a part's waiting changes, then refreshes it. Resolves to whether all of that worked. */

@@ -1,6 +1,7 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { bestPromotion } from '@/domain/pricing';
 import type { Promotion, PublishedRow } from '@/domain/wire/catalogue';
+import { sameItems } from './sameItems';
 import { findOnShelves } from './shelves';
 import type { CatalogueState } from './slice';
 
@@ -23,6 +24,8 @@ export const selectCategories = (state: State) => state.catalogue.categories;
 
 /** Undefined until the product has reached this device. Discontinued products stay, as `active: false`. */
 export const selectProduct = (state: State, id: string) => findOnShelves(state.catalogue.shelves, id);
+
+export const selectProductDetail = (state: State, id: string) => state.catalogue.details[id];
 
 /** For selectors over many products. It changes whenever any product does. */
 export const selectProductLookup = createSelector(
@@ -69,9 +72,6 @@ export const selectPriceLookup = createSelector(
   (productOf, lowest) => (id: string) => priceOf(productOf(id), lowest),
   latestOnly,
 );
-
-const sameItems = (a: unknown[], b: unknown[]) =>
-  a.length === b.length && a.every((item, at) => item === b[at]);
 
 /** The promotion that sets each active product's price now, soonest to end first. */
 export const selectLivePromotions = createSelector(

@@ -1,9 +1,23 @@
-import { createSlice, isDraft, original, type PayloadAction } from '@reduxjs/toolkit';
-import type { Category, Promotion, PublishedRow } from '@/domain/wire/catalogue';
+import { createSlice, original, type Draft, type PayloadAction } from '@reduxjs/toolkit';
+import type { Category, Promotion, PublishedProduct, PublishedRow } from '@/domain/wire/catalogue';
+import { customerForgotten } from '../persist';
 import { emptyShelves, shelve, type Shelf } from './shelves';
+
+export interface ProductDetail extends Pick<
+  PublishedProduct,
+  'id' | 'version' | 'ingredients' | 'gtin' | 'nutrients'
+> {
+  viewedAt?: number;
+}
 
 export interface CatalogueState {
   shelves: readonly Shelf[];
+  /** For the customer's own and recently viewed products only. */
+  details: Record<string, ProductDetail>;
+  /** Where the changes feed goes on from. */
+  cursor?: string;
+  /** The server's revision when categories and promotions were last read. */
+  revision?: string;
   categories: Category[];
   /** Live and upcoming, so that they start and end on time offline. */
   promotions: Promotion[];
@@ -17,6 +31,7 @@ export interface CatalogueState {
 
 const initialState: CatalogueState = {
   shelves: emptyShelves(),
+  details: {},
   categories: [],
   promotions: [],
   pricedAt: 0,
@@ -24,7 +39,8 @@ const initialState: CatalogueState = {
   failed: false,
 };
 
-const undrafted = (state: CatalogueState) => (isDraft(state) ? original(state) : undefined) ?? state;
+/** Reading through a draft would wrap every row in a proxy. */
+const undrafted = (state: Draft<CatalogueState>): CatalogueState => original(state) ?? state;
 
 export const catalogueSlice = createSlice({
   name: 'catalogue',
@@ -48,10 +64,37 @@ export const catalogueSlice = createSlice({
     },
     rangeDropped(state) {
       state.shelves = emptyShelves();
+      state.details = {};
       state.complete = false;
     },
-    rangeCompleted(state) {
-      state.complete = true;
+    feedAdvanced(state, { payload }: PayloadAction<{ cursor?: string; complete: boolean }>) {
+      state.cursor = payload.cursor;
+      state.complete = payload.complete;
+      state.failed = false;
+    },
+    revisionRead(state, { payload }: PayloadAction<string>) {
+      state.revision = payload;
+    },
+    detailsReceived(state, { payload }: PayloadAction<ProductDetail[]>) {
+      const details = { ...undrafted(state).details };
+      for (const detail of payload) {
+        const held = details[detail.id];
+        const { id, version, ingredients, gtin, nutrients } =
+          held && held.version > detail.version ? held : detail;
+        details[id] = {
+          id,
+          version,
+          ingredients,
+          gtin,
+          nutrients,
+          viewedAt: held?.viewedAt ?? detail.viewedAt,
+        };
+      }
+      state.details = Object.freeze(details);
+    },
+    productViewed(state, { payload }: PayloadAction<{ id: string; at: number }>) {
+      const detail = state.details[payload.id];
+      if (detail) detail.viewedAt = payload.at;
     },
     refreshEnded(state, { payload }: PayloadAction<{ failed: boolean }>) {
       state.failed = payload.failed;
@@ -67,13 +110,20 @@ export const catalogueSlice = createSlice({
       state.pricedAt = payload;
     },
   },
+  extraReducers: (builder) =>
+    builder.addCase(customerForgotten, (state) => {
+      state.details = {};
+    }),
 });
 
 export const {
   productsReceived,
   productsChanged,
   rangeDropped,
-  rangeCompleted,
+  feedAdvanced,
+  revisionRead,
+  detailsReceived,
+  productViewed,
   refreshEnded,
   categoriesReceived,
   promotionsReceived,

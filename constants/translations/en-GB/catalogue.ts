@@ -1,1 +1,42 @@
-export const catalogue = {} as const;
+export const catalogue = {
+  title: 'Catalogue',
+  count_one: '{{shown}} product',
+  count_other: '{{shown}} products',
+  searchPlaceholder: 'Search products or SKU',
+  all: 'All',
+  loading: 'Loading the catalogue…',
+  partial: 'Part of the range has not downloaded yet.',
+  failed: { title: 'Could not load the catalogue', hint: 'Check your signal and try again.' },
+  empty: { title: 'No products yet', hint: 'The range appears here as soon as it is published.' },
+  noMatch: {
+    title: 'No products match',
+    titleFor: 'No match for “{{query}}”',
+    hint: 'Try fewer words, or the SKU.',
+    filteredHint: 'Your filters may be hiding what you are after.',
+  },
+  filters: {
+    title: 'Filters',
+    applied: 'Filters, some applied',
+    onPromotion: 'On promotion',
+    inStock: 'In stock',
+    category: 'Category',
+    allCategories: 'All categories',
+    clear: 'Clear filters',
+    show_one: 'Show {{shown}} product',
+    show_other: 'Show {{shown}} products',
+  },
+  search: {
+    title: 'Search',
+    own: 'Your products',
+    startTitle: 'What do you need?',
+    startHint: 'Type two letters of a name or a SKU.',
+  },
+  alternatives: {
+    title: 'Alternatives',
+    instead: 'In stock instead of {{name}}',
+    pick: 'Choose',
+    pickNamed: 'Choose {{name}}, {{packSize}}',
+    none: 'Nothing similar is in stock',
+    noneHint: 'Search the catalogue for something else.',
+  },
+} as const;
