@@ -106,8 +106,8 @@ CREATE TABLE "slots" (
 );
 --> statement-breakpoint
 CREATE TABLE "catalogue_versions" (
-	"id" integer PRIMARY KEY NOT NULL,
-	"version" bigint NOT NULL
+	"version" bigint PRIMARY KEY NOT NULL,
+	"stamp" uuid DEFAULT gen_random_uuid() NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "categories" (
@@ -346,7 +346,9 @@ CREATE INDEX "passkeys_customer_id_index" ON "passkeys" USING btree ("customer_i
 CREATE INDEX "sessions_customer_id_index" ON "sessions" USING btree ("customer_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "one_active_basket" ON "baskets" USING btree ("customer_id") WHERE is_active;--> statement-breakpoint
 CREATE UNIQUE INDEX "one_basket_per_name" ON "baskets" USING btree ("customer_id","name_key");--> statement-breakpoint
-CREATE INDEX "products_version_id_index" ON "products" USING btree ("version","id");--> statement-breakpoint
+CREATE INDEX "products_version_index" ON "products" USING btree ("version");--> statement-breakpoint
+CREATE INDEX "products_listing_index" ON "products" USING btree (lower("name"),"id") WHERE active;--> statement-breakpoint
+CREATE INDEX "products_category_listing_index" ON "products" USING btree ("category_id",lower("name"),"id");--> statement-breakpoint
 CREATE INDEX "promotions_product_id_ends_at_index" ON "promotions" USING btree ("product_id","ends_at");--> statement-breakpoint
 CREATE INDEX "promotions_ends_at_index" ON "promotions" USING btree ("ends_at");--> statement-breakpoint
 CREATE INDEX "addresses_customer_id_index" ON "addresses" USING btree ("customer_id");--> statement-breakpoint
