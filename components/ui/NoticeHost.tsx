@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { spacing } from '@/constants/theme';
@@ -14,10 +15,12 @@ interface Props {
 
 export function NoticeHost({ position }: Props) {
   const insets = useSafeAreaInsets();
+  const duration = useReducedMotion() ? 0 : 150;
   useEffect(() => resumeNotice, []);
   return (
     <Toast
       config={config}
+      animationConfig={{ type: 'timing', duration }}
       position={position}
       avoidKeyboard={false}
       bottomOffset={spacing.sm}
