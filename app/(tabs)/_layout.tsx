@@ -1,0 +1,23 @@
+import { Tabs } from 'expo-router/js-tabs';
+import { Platform } from 'react-native';
+import { TabBar } from '@/components/navigation/TabBar';
+import { TABS } from '@/components/navigation/tabs';
+import { TabScene } from '@/components/navigation/TabScene';
+import { useLayout } from '@/hooks/useLayout';
+
+export default function TabLayout() {
+  const { wide } = useLayout();
+  return (
+    <Tabs
+      backBehavior="history"
+      detachInactiveScreens={Platform.OS !== 'web'}
+      screenOptions={{ headerShown: false, tabBarPosition: wide ? 'left' : 'bottom' }}
+      tabBar={(bar) => <TabBar {...bar} />}
+      screenLayout={({ route, children }) => <TabScene name={route.name}>{children}</TabScene>}
+    >
+      {TABS.map(({ name }) => (
+        <Tabs.Screen key={name} name={name} />
+      ))}
+    </Tabs>
+  );
+}
