@@ -5,6 +5,7 @@ import { cardsPart } from './cards/slice';
 import { cataloguePart } from './catalogue/part';
 import { checkoutPart } from './checkout/slice';
 import { connectionPart } from './connection/slice';
+import { orderSheetsPart } from './favourites/sheetsSlice';
 import { favouritesPart } from './favourites/slice';
 import { ordersPart } from './orders/slice';
 import { predictionPart } from './prediction/slice';
@@ -19,6 +20,7 @@ export const parts = {
   basket: basketPart,
   savedBaskets: savedBasketsPart,
   favourites: favouritesPart,
+  orderSheets: orderSheetsPart,
   prediction: predictionPart,
   orders: ordersPart,
   checkout: checkoutPart,
