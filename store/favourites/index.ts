@@ -1,0 +1,2 @@
+export { favouriteAll, moveFavourite, removeFavourite, toggleFavourite } from './edits';
+export { selectFavourites, selectFavouritesStatus, selectIsFavourite } from './selectors';
