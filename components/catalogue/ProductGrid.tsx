@@ -1,0 +1,77 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ProductTile } from '@/components/product/ProductTile';
+import { sizes, spacing } from '@/constants/theme';
+import { useLayout } from '@/hooks/useLayout';
+
+interface Props {
+  products: { id: string }[];
+  query: string;
+  /** Changes with the query and filters, which returns the grid to its top. */
+  searchKey: string;
+  onEndReached: () => void;
+}
+
+const NO_ANCHORING = { disabled: true };
+
+const inRows = (products: { id: string }[], columns: number) =>
+  Array.from({ length: Math.ceil(products.length / columns) }, (_, row) =>
+    products.slice(row * columns, (row + 1) * columns).map(({ id }) => id),
+  );
+
+/** The list's items are whole rows: its own columns need a second layout pass to level their heights. */
+export function ProductGrid({ products, query, searchKey, onEndReached }: Props) {
+  const { columns } = useLayout();
+  const [width, setWidth] = useState(0);
+  const list = useRef<FlashListRef<string[]>>(null);
+  const firstInView = useRef(0);
+  const tileWidth = Math.floor((width - 2 * spacing.lg - (columns - 1) * spacing.md) / columns);
+
+  useEffect(() => {
+    firstInView.current = 0;
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [searchKey]);
+
+  useEffect(() => {
+    const index = Math.floor(firstInView.current / columns);
+    if (index > 0) void list.current?.scrollToIndex({ index, animated: false });
+  }, [columns]);
+
+  return (
+    <View
+      style={styles.grid}
+      // A hidden tab measures as nothing, which must not unmount the list.
+      onLayout={({ nativeEvent }) => setWidth((before) => nativeEvent.layout.width || before)}
+    >
+      {width > 0 && (
+        <FlashList
+          ref={list}
+          data={inRows(products, columns)}
+          renderItem={({ item }) => (
+            <View style={styles.row}>
+              {item.map((id, column) => (
+                <ProductTile key={column} productId={id} width={tileWidth} highlight={query} />
+              ))}
+            </View>
+          )}
+          drawDistance={100}
+          maintainVisibleContentPosition={NO_ANCHORING}
+          keyboardShouldPersistTaps="handled"
+          onScroll={() => {
+            firstInView.current = (list.current?.getFirstVisibleIndex() ?? 0) * columns;
+          }}
+          onEndReached={onEndReached}
+          onEndReachedThreshold={2}
+          contentContainerStyle={styles.content}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flex: 1 },
+  content: { paddingTop: spacing.xs, paddingBottom: sizes.floatingClearance },
+  row: { flexDirection: 'row', gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+});

@@ -1,0 +1,2 @@
+/** The values for a plural message that shows its number as "21,550". */
+export const counted = (count: number) => ({ count, shown: count.toLocaleString('en-GB') });

@@ -1,0 +1,103 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View, type TextInput } from 'react-native';
+import { BasketStepper } from '@/components/basket/BasketStepper';
+import { NothingFound } from '@/components/catalogue/NothingFound';
+import { PartialRangeBanner } from '@/components/catalogue/PartialRangeBanner';
+import { ProductRow } from '@/components/product/ProductRow';
+import { CardRow } from '@/components/ui/CardRow';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { SearchField } from '@/components/ui/SearchField';
+import { SectionTitle } from '@/components/ui/SectionTitle';
+import { sizes, spacing } from '@/constants/theme';
+import { t } from '@/constants/translations';
+import { useFoundProducts } from '@/hooks/useFoundProducts';
+import { useAppSelector } from '@/hooks/useStore';
+import { useTypeOver } from '@/hooks/useTypeOver';
+import { selectProductLookup } from '@/store/catalogue';
+import { NO_FILTERS } from '@/store/catalogue/finding';
+import { selectOwnProductIds } from '@/store/prediction';
+
+interface Props {
+  /** The control on each result. By default it adds to the basket. */
+  renderTrailing?: (productId: string) => ReactNode;
+}
+
+const NO_ANCHORING = { disabled: true };
+const addToBasket = (productId: string) => <BasketStepper productId={productId} />;
+
+/** A search field over its results, which are the customer's own products until they type. */
+export function ProductSearch({ renderTrailing = addToBasket }: Props) {
+  const [typed, setTyped] = useState('');
+  const field = useRef<TextInput>(null);
+  const text = useRef('');
+  const list = useRef<FlashListRef<string>>(null);
+  const typeOver = useTypeOver(field, text);
+  const { products, query, showMore } = useFoundProducts(typed, NO_FILTERS, false);
+  const ownIds = useAppSelector(selectOwnProductIds);
+  const productOf = useAppSelector(selectProductLookup);
+  const ids = query ? products.map(({ id }) => id) : ownIds.filter((id) => productOf(id)?.active);
+
+  useEffect(() => {
+    text.current = typed;
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [typed]);
+
+  return (
+    <View style={styles.search}>
+      <SearchField
+        ref={field}
+        autoFocus
+        value={typed}
+        onChangeText={setTyped}
+        placeholder={t('catalogue.searchPlaceholder')}
+        style={styles.field}
+      />
+      {ids.length > 0 ? (
+        <>
+          {query ? (
+            <PartialRangeBanner />
+          ) : (
+            <SectionTitle caption title={t('catalogue.search.own')} style={styles.own} />
+          )}
+          <FlashList
+            ref={list}
+            data={ids}
+            renderItem={({ item, index }) => (
+              <CardRow first={index === 0} last={index === ids.length - 1}>
+                <ProductRow
+                  productId={item}
+                  highlight={query}
+                  trailing={<View {...typeOver}>{renderTrailing(item)}</View>}
+                />
+              </CardRow>
+            )}
+            drawDistance={50}
+            maintainVisibleContentPosition={NO_ANCHORING}
+            keyboardShouldPersistTaps="handled"
+            onEndReached={showMore}
+            onEndReachedThreshold={2}
+            contentContainerStyle={styles.content}
+          />
+        </>
+      ) : query ? (
+        <NothingFound query={query} />
+      ) : (
+        <View>
+          <EmptyState
+            icon="search-outline"
+            title={t('catalogue.search.startTitle')}
+            hint={t('catalogue.search.startHint')}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { flex: 1 },
+  field: { marginHorizontal: spacing.lg, marginVertical: spacing.md },
+  own: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
+  content: { paddingHorizontal: spacing.lg, paddingBottom: sizes.floatingClearance },
+});
