@@ -1,3 +1,4 @@
+import { MAX_BASKET_LINES } from '@/domain/limits';
 import type { OrderSummary } from '@/domain/wire/orders';
 
 export const MAX_KEPT_ORDERS = 40;
@@ -11,3 +12,7 @@ export function withinBudget<Item extends OrderSummary>(newestFirst: readonly It
     .slice(0, MAX_KEPT_ORDERS)
     .filter(({ lineCount }) => (lines += lineCount) <= MAX_KEPT_LINES);
 }
+
+export const hasRoomForAnother = (kept: readonly OrderSummary[]) =>
+  kept.length < MAX_KEPT_ORDERS &&
+  kept.reduce((lines, { lineCount }) => lines + lineCount, MAX_BASKET_LINES) <= MAX_KEPT_LINES;

@@ -4,6 +4,7 @@ export {
   selectLastOrder,
   selectOrder,
   selectOrders,
+  selectOrdersComplete,
   selectOrdersStatus,
   selectPaidOrders,
   selectUnpaidOrder,

@@ -1,9 +1,13 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { isPaid, isUnpaid } from '@/domain/orderStatus';
 import type { RootState } from '../types';
+import { hasRoomForAnother } from './budget';
 
 /** The recent orders that the device keeps in full, newest first. */
 export const selectOrders = (state: RootState) => state.orders.recent;
+
+/** Whether they are all the orders that the customer has, so that there is no need to ask for older ones. */
+export const selectOrdersComplete = (state: RootState) => hasRoomForAnother(selectOrders(state));
 
 export const selectPaidOrders = createSelector([selectOrders], (orders) =>
   orders.filter(({ status }) => isPaid(status)),

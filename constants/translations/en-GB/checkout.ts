@@ -7,7 +7,6 @@ export const checkout = {
   continue: 'Continue',
   offline: 'You are offline. Checkout needs a connection; your basket is safe.',
   loadFailed: 'We could not load checkout',
-  loadFailedHint: 'Your basket is safe. Check your connection and try again.',
   empty: { title: 'Your basket is empty', hint: 'Add something to order first.', action: 'Go to Favourites' },
   fulfilment: {
     group: 'Collection or delivery',
@@ -39,12 +38,9 @@ export const checkout = {
     none: 'No slots are free',
     noneHint:
       'Every slot in the next 14 days is taken. Try another branch, or switch between collection and delivery.',
-    noneAction: 'Change fulfilment',
     failed: 'We could not load the slots',
-    noTimes: 'No slots',
   },
   card: {
-    group: 'Card',
     name: '{{brand}} ending {{last4}}',
     expires: 'Expires {{expiry}}',
     expired: 'Expired {{expiry}}',
@@ -88,13 +84,13 @@ export const checkout = {
     unavailableHint: 'Remove to carry on, or swap in your basket.',
     removeUnavailable_one: 'Remove unavailable line',
     removeUnavailable_other: 'Remove {{count}} unavailable lines',
-    openBasket: 'Open basket',
   },
   refusal: {
-    basket_changed: 'Your basket was changed on another device. Check it before you pay.',
-    total_changed: 'The total has changed. Check it before you pay.',
+    basketChanged: 'Your basket was changed on another device. Check it before you pay.',
+    totalChanged: 'The total has changed. Check it before you pay.',
     notPlaced: 'Your order was not placed',
     tooLate: 'We could not reach the server in time. Nothing was charged, and your basket is as you left it.',
+    nothingCharged: 'Nothing was charged, and your basket is as you left it.',
     open: 'Open checkout',
   },
   sending: {
@@ -122,7 +118,7 @@ export const checkout = {
     notCharged: 'You have not been charged.',
     awaiting: 'Awaiting payment',
     awaitingHint: 'This order has not been paid for yet.',
-    timeLeft: 'Your slot is held for {{time}}',
+    timeLeft: '{{time}} left to pay and keep your slot',
     retry: 'Retry: pay {{amount}} with {{brand}} {{last4}}',
     retryNew: 'Retry with a new card',
     chooseCard: 'Pay with',

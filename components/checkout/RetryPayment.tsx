@@ -1,0 +1,98 @@
+import { router } from 'expo-router';
+import { CardChoices } from '@/components/cards/CardChoices';
+import { EnterCardButton } from '@/components/cards/EnterCardButton';
+import { CancelOrderButton } from '@/components/orders/CancelOrderButton';
+import { HoldCountdown } from '@/components/orders/HoldCountdown';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Screen } from '@/components/ui/Screen';
+import { t } from '@/constants/translations';
+import { chooseCard, NEW_CARD, type CardSelection } from '@/domain/checkout/cardChoice';
+import { formatPence } from '@/domain/money';
+import type { Order } from '@/domain/wire/orders';
+import { useNow } from '@/hooks/useNow';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { selectCards } from '@/store/cards';
+import {
+  choicesMade,
+  payForOrder,
+  selectBasketDiffers,
+  selectChoices,
+  selectPaying,
+  selectRefusal,
+} from '@/store/checkout';
+import { selectOffline } from '@/store/connection';
+import { OrderTicket } from './OrderTicket';
+import { Outcome } from './Outcome';
+import { SendingBanner } from './SendingBanner';
+
+interface Props {
+  order: Order;
+}
+
+/** An order that holds its slot and waits for a card: declined, or placed and never charged. */
+export function RetryPayment({ order }: Props) {
+  const dispatch = useAppDispatch();
+  const now = useNow();
+  const selection = useAppSelector(selectChoices).card;
+  const card = chooseCard(selection, useAppSelector(selectCards), now);
+  const paying = useAppSelector(selectPaying);
+  const offline = useAppSelector(selectOffline);
+  const refusal = useAppSelector(selectRefusal);
+  const basketDiffers = useAppSelector((state) => selectBasketDiffers(state, order));
+  const failed = order.status === 'payment_failed';
+  const select = (next: CardSelection) => dispatch(choicesMade({ card: next }));
+
+  const action = card ? (
+    <Button
+      icon="lock-closed"
+      title={t(failed ? 'checkout.payment.retry' : 'checkout.review.pay', {
+        ...card,
+        amount: formatPence(order.totalPence),
+      })}
+      loading={paying}
+      disabled={offline && !paying}
+      onPress={() => dispatch(payForOrder(order, card))}
+    />
+  ) : (
+    <EnterCardButton
+      title={t(failed ? 'checkout.payment.retryNew' : 'checkout.card.enter')}
+      onEntered={(entered) => select({ ...selection, cardId: NEW_CARD, entered })}
+    />
+  );
+
+  return (
+    <Screen scroll readable back area="orders" title={t('checkout.steps.payment')} footer={action}>
+      {failed ? (
+        <Outcome
+          tone="error"
+          icon="alert"
+          title={t('checkout.payment.failed')}
+          message={[order.payment.failureReason, t('checkout.payment.notCharged')].filter(Boolean).join('\n')}
+        />
+      ) : (
+        <Outcome
+          tone="warning"
+          icon="card"
+          title={t('checkout.payment.awaiting')}
+          message={t('checkout.payment.awaitingHint')}
+        />
+      )}
+      <HoldCountdown order={order} />
+      <SendingBanner />
+      {refusal && <Banner tone="error" message={refusal} />}
+      {basketDiffers && !paying && (
+        <Banner message={t('checkout.payment.basketChanged')}>
+          <CancelOrderButton
+            order={order}
+            title={t('checkout.payment.orderAfresh')}
+            onCancelled={() => router.replace('/checkout')}
+          />
+        </Banner>
+      )}
+      <OrderTicket order={order} />
+      <CardChoices selection={selection} card={card} now={now} onChange={select} />
+      {!basketDiffers && !paying && <CancelOrderButton order={order} title={t('checkout.payment.cancel')} />}
+    </Screen>
+  );
+}
