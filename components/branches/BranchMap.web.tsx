@@ -1,0 +1,1 @@
+export { BranchPlot as BranchMap } from './BranchPlot';
