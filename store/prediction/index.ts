@@ -64,3 +64,28 @@ export const selectSuggestedIds = createSelector(
     });
   },
 );
+
+/** Live offers, with those on the customer's own products apart, likeliest first. */
+export const selectOffers = createSelector(
+  [selectLivePromotions, selectOwnProductIds],
+  (promotions, ownIds) => {
+    const byProduct = new Map(promotions.map((promotion) => [promotion.productId, promotion]));
+    const own = new Set(ownIds);
+    return {
+      own: ownIds.flatMap((productId) => byProduct.get(productId) ?? []),
+      others: promotions.filter(({ productId }) => !own.has(productId)),
+    };
+  },
+);
+
+const BANNERS_SHOWN = 6;
+
+/** Offers that can be ordered: those that the operator gave a picture, then the customer's own, then the rest. */
+export const selectBannerOffers = createSelector(
+  [selectOffers, selectProductLookup],
+  ({ own, others }, productOf) =>
+    [...own, ...others]
+      .filter(({ productId }) => productOf(productId)?.stockState !== 'out')
+      .sort((a, b) => Number(b.bannerImage !== null) - Number(a.bannerImage !== null))
+      .slice(0, BANNERS_SHOWN),
+);

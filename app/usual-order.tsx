@@ -1,0 +1,1 @@
+export { UsualOrderScreen as default } from '@/components/usualOrder/UsualOrderScreen';

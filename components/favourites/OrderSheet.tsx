@@ -1,0 +1,65 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, useState, type RefObject } from 'react';
+import type { View } from 'react-native';
+import { AlternativesSheet } from '@/components/search/AlternativesSheet';
+import { HOUR_MS } from '@/domain/londonTime';
+import { useNow } from '@/hooks/useNow';
+import { useQuantityWalk } from '@/hooks/useQuantityWalk';
+import { useAppDispatch } from '@/hooks/useStore';
+import { addToBasket } from '@/store/basket';
+import type { SheetLine, SheetName } from '@/store/favourites';
+import { OrderSheetRow } from './OrderSheetRow';
+import { SectionedList } from './SectionedList';
+import { sectionItems, type Section, type SectionItem } from './sectionItems';
+
+interface Props {
+  sheet: SheetName;
+  sections: readonly Section<SheetLine>[];
+  hint: string;
+  query?: string;
+  /** Lets rows be swiped away. */
+  onRemove?: (productId: string) => void;
+  /** Takes the focus after the last quantity. */
+  submitButton: RefObject<View | null>;
+}
+
+/** Products with a quantity on each row, to be filled in from top to bottom and added in one go. */
+export function OrderSheet({ sheet, sections, hint, query, onRemove, submitButton }: Props) {
+  const dispatch = useAppDispatch();
+  const now = useNow(HOUR_MS);
+  const list = useRef<FlashListRef<SectionItem<SheetLine>>>(null);
+  const [replacing, setReplacing] = useState<SheetLine>();
+  const items = sectionItems(sections);
+  const stops = items.flatMap((item, index) =>
+    item.kind === 'row' && item.row.orderable ? { id: item.key, index } : [],
+  );
+  const walk = useQuantityWalk(list, stops, submitButton);
+
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
+
+  return (
+    <>
+      <SectionedList
+        ref={list}
+        items={items}
+        hint={hint}
+        renderRow={(line) => (
+          <OrderSheetRow
+            sheet={sheet}
+            line={line}
+            query={query}
+            now={now}
+            walk={walk}
+            onRemove={onRemove}
+            onSeeAlternatives={setReplacing}
+          />
+        )}
+      />
+      <AlternativesSheet
+        productId={replacing?.productId}
+        onPick={(productId) => dispatch(addToBasket(productId, replacing?.qty))}
+        onClose={() => setReplacing(undefined)}
+      />
+    </>
+  );
+}

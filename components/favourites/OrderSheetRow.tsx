@@ -1,0 +1,95 @@
+import { useEffect, useRef } from 'react';
+import { StyleSheet, View, type TextInput } from 'react-native';
+import { describeOfferEnd } from '@/components/product/describeOfferEnd';
+import { ProductRow } from '@/components/product/ProductRow';
+import { IconButton } from '@/components/ui/IconButton';
+import { LinkButton } from '@/components/ui/LinkButton';
+import { QuantityStepper } from '@/components/ui/QuantityStepper';
+import { SwipeToRemove } from '@/components/ui/SwipeToRemove';
+import { areas, sizes, spacing } from '@/constants/theme';
+import { t } from '@/constants/translations';
+import { useLayout } from '@/hooks/useLayout';
+import type { QuantityWalk } from '@/hooks/useQuantityWalk';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { selectBasketQuantity } from '@/store/basket';
+import { selectPrice, selectProduct } from '@/store/catalogue';
+import { selectSheetQuantity, setSheetQuantity, type SheetLine, type SheetName } from '@/store/favourites';
+import { selectLastQuantity } from '@/store/prediction';
+
+interface Props {
+  sheet: SheetName;
+  line: SheetLine;
+  query?: string;
+  now: number;
+  walk: QuantityWalk;
+  onRemove?: (productId: string) => void;
+  onSeeAlternatives: (line: SheetLine) => void;
+}
+
+export function OrderSheetRow({ sheet, line, query, now, walk, onRemove, onSeeAlternatives }: Props) {
+  const { productId, orderable } = line;
+  const dispatch = useAppDispatch();
+  const { tablet } = useLayout();
+  const field = useRef<Pick<TextInput, 'focus'>>(null);
+  const name = useAppSelector((state) => selectProduct(state, productId)?.name) ?? '';
+  const qty = useAppSelector((state) => selectSheetQuantity(state, sheet, productId)) ?? line.qty;
+  const lastQty = useAppSelector((state) => selectLastQuantity(state, productId));
+  const offerEndsAt = useAppSelector((state) => selectPrice(state, productId)?.endsAt);
+  const inBasket = useAppSelector((state) => selectBasketQuantity(state, productId));
+
+  useEffect(() => walk.attach(productId, { focus: () => field.current?.focus() }), [walk, productId]);
+
+  const history = lastQty && t('favourites.sheet.lastTime', { qty: lastQty });
+  const note = [
+    qty === 0 ? t('favourites.sheet.skipped') : history,
+    inBasket && t('favourites.sheet.inBasket', { qty: inBasket }),
+    orderable && offerEndsAt && describeOfferEnd(offerEndsAt, now),
+  ];
+  const control = orderable ? (
+    <QuantityStepper
+      ref={field}
+      id={productId}
+      name={name}
+      value={qty}
+      onChange={(value) => dispatch(setSheetQuantity(sheet, [productId], value))}
+      onNext={() => walk.next(productId)}
+      onKeyPress={(event) => walk.onKeyPress(productId, event)}
+    />
+  ) : (
+    <LinkButton
+      title={t('favourites.sheet.alternatives')}
+      label={t('favourites.sheet.alternativesTo', { name })}
+      onPress={() => onSeeAlternatives(line)}
+      style={styles.alternatives}
+    />
+  );
+  const row = (
+    <ProductRow
+      productId={productId}
+      highlight={query}
+      note={note.filter(Boolean).join(' · ')}
+      trailing={
+        name !== '' && (
+          <View style={styles.controls}>
+            {onRemove && tablet && (
+              <IconButton
+                icon="heart"
+                color={areas.favourites.solid}
+                label={t('favourites.remove', { name })}
+                onPress={() => onRemove(productId)}
+              />
+            )}
+            {control}
+          </View>
+        )
+      }
+    />
+  );
+  if (!onRemove) return row;
+  return <SwipeToRemove onRemove={() => onRemove(productId)}>{row}</SwipeToRemove>;
+}
+
+const styles = StyleSheet.create({
+  controls: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  alternatives: { minWidth: sizes.stepper },
+});
