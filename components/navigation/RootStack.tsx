@@ -3,6 +3,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
 import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import { OrderWatch } from './OrderWatch';
 import { Scene } from './Scene';
 import { useSessionGuard } from './useSessionGuard';
 
@@ -23,6 +24,7 @@ export function RootStack() {
           <Scene>{(ready || route.name.startsWith('(auth)')) && children}</Scene>
         )}
       />
+      {ready && <OrderWatch />}
     </>
   );
 }
