@@ -44,7 +44,7 @@ export function BranchCard({ branch, origin, own, now }: Props) {
     });
 
   return (
-    <Card role="listitem">
+    <Card role="listitem" style={styles.card}>
       <View>
         <View style={styles.spread}>
           <AppText role="heading" aria-level={2} variant="section" style={styles.name}>
@@ -128,6 +128,7 @@ export function BranchCard({ branch, origin, own, now }: Props) {
 }
 
 const styles = StyleSheet.create({
+  card: { gap: spacing.md },
   spread: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -138,6 +139,6 @@ const styles = StyleSheet.create({
   name: { flexShrink: 1 },
   pair: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   action: { flexGrow: 1, minWidth: '45%' },
-  links: { margin: -spacing.sm },
-  yours: { alignSelf: 'center', marginHorizontal: spacing.sm },
+  links: { marginVertical: -spacing.sm },
+  yours: { alignSelf: 'center' },
 });

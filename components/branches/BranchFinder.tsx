@@ -73,6 +73,11 @@ export function BranchFinder({ mapBeside }: Props) {
             <BranchCard key={branch.id} branch={branch} origin={origin} own={branch.id === ownId} now={now} />
           ))}
         </View>
+        {source === 'postcode' && (
+          <AppText variant="caption" align="center">
+            {t('branches.credit')}
+          </AppText>
+        )}
       </ScrollView>
       {mapBeside && <View style={styles.beside}>{map}</View>}
     </View>

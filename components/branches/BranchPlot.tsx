@@ -33,7 +33,7 @@ export function BranchPlot({ branches, origin }: BranchMapProps) {
       {size.width > 0 &&
         pins.map(({ place: { name, tone }, x, y, label }, index) => (
           <View key={index} style={[styles.pin, { left: x - PIN_SIZE / 2, top: y - PIN_SIZE / 2 }]}>
-            <View style={[styles.dot, { backgroundColor: tone.solid }]} />
+            <View style={[styles.dot, tone === tones.branches ? styles.branch : styles.origin]} />
             {label && (
               <AppText
                 variant="caption"
@@ -66,5 +66,8 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderColor: colors.card,
   },
+  branch: { backgroundColor: tones.branches.solid },
+  // A ring, so that a branch in the same town still shows.
+  origin: { borderWidth: 3, borderColor: tones.orders.solid },
   label: { position: 'absolute', fontSize: 12, lineHeight: LABEL_HEIGHT, maxWidth: 200 },
 });

@@ -5,7 +5,7 @@ export const PIN_SIZE = 14;
 export const LABEL_HEIGHT = 14;
 const LETTER_WIDTH = 8;
 
-const BOUNDS = { north: 59.6, south: 49.4, west: -9.2, east: 3 };
+const BOUNDS = { north: 59.6, south: 49.4, west: -10.8, east: 2.8 };
 // At these latitudes a degree of longitude is 0.58 of a degree of latitude.
 const project = ({ lat, lng }: Position) => ({ x: (lng - BOUNDS.west) * 58, y: (BOUNDS.north - lat) * 100 });
 const EXTENT = project({ lat: BOUNDS.south, lng: BOUNDS.east });

@@ -18,6 +18,7 @@ export const branches = {
     hint: 'Allow it for Larder in your settings, or enter a postcode.',
   },
   notLocated: 'We couldn’t find your location',
+  credit: 'Distances are in a straight line. Place data may include GeoNames (CC BY 4.0).',
   list: 'List',
   map: 'Map',
   mapOf: 'Map of branches: {{names}}',
