@@ -3,7 +3,7 @@ import { COASTLINES } from './coastlines';
 
 export const PIN_SIZE = 14;
 export const LABEL_HEIGHT = 14;
-const LETTER_WIDTH = 8;
+const LETTER_WIDTH = 7.5;
 
 const BOUNDS = { north: 59.6, south: 49.4, west: -10.8, east: 2.8 };
 // At these latitudes a degree of longitude is 0.58 of a degree of latitude.
@@ -64,7 +64,7 @@ export function placePins<Place extends Position & { name: string }>(
   return pins.map((pin) => {
     const width = (pin.place.name.length + 1) * LETTER_WIDTH;
     const gap = PIN_SIZE / 2 + 1;
-    const sides = [-0.5, 0, -1].flatMap((rise) =>
+    const sides = [-0.5, 0, -1, 0.4, -1.4].flatMap((rise) =>
       [gap, -gap - width].map((dx) => ({ dx, dy: rise * LABEL_HEIGHT, width })),
     );
     const boxOf = ({ dx, dy }: { dx: number; dy: number }) => ({
