@@ -1,7 +1,8 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type RefObject } from 'react';
-import type { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AlternativesSheet } from '@/components/search/AlternativesSheet';
+import { t } from '@/constants/translations';
 import { HOUR_MS } from '@/domain/londonTime';
 import { useNow } from '@/hooks/useNow';
 import { useQuantityWalk } from '@/hooks/useQuantityWalk';
@@ -38,7 +39,7 @@ export function OrderSheet({ sheet, sections, hint, query, onRemove, submitButto
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
 
   return (
-    <>
+    <View role="region" aria-label={t('favourites.sheet.label')} style={styles.sheet}>
       <SectionedList
         ref={list}
         items={items}
@@ -60,6 +61,10 @@ export function OrderSheet({ sheet, sections, hint, query, onRemove, submitButto
         onPick={(productId) => dispatch(addToBasket(productId, replacing?.qty))}
         onClose={() => setReplacing(undefined)}
       />
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  sheet: { flex: 1 },
+});

@@ -18,6 +18,7 @@ export const favourites = {
   },
   storage: { frozen: 'Frozen', chilled: 'Chilled', ambient: 'Ambient', other: 'Other' },
   sheet: {
+    label: 'Order sheet',
     lastTime: 'Last time {{qty}}',
     inBasket: '{{qty}} in basket',
     skipped: 'Skipped this time',
