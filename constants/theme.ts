@@ -68,6 +68,7 @@ export const typography = {
   body: textStyle(16, 22, fonts.regular, colors.text),
   label: textStyle(15, 20, fonts.semibold, colors.text),
   secondary: textStyle(14, 19, fonts.regular, colors.textSecondary),
+  small: textStyle(13, 18, fonts.regular, colors.textSecondary),
   caption: textStyle(12, 16, fonts.regular, colors.textSecondary),
 };
 

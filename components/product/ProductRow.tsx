@@ -30,7 +30,7 @@ interface Props {
   testID?: string;
 }
 
-const PICTURE = 44;
+const PICTURE = 40;
 
 export function ProductRow({
   productId,
@@ -62,9 +62,9 @@ export function ProductRow({
               {highlight ? <Highlighted text={name} query={highlight} /> : name}
             </AppText>
             {product && (
-              <AppText variant="secondary">
+              <AppText variant="small">
                 {product.packSize && `${product.packSize} · `}
-                <ProductPrice productId={productId} muted={Boolean(unavailable)} />
+                <ProductPrice productId={productId} variant="small" muted={Boolean(unavailable)} />
               </AppText>
             )}
             {unavailable ? (
@@ -90,10 +90,10 @@ export function ProductRow({
 
 const styles = StyleSheet.create({
   item: { padding: 10, backgroundColor: colors.card },
-  row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   stack: { gap: spacing.sm },
-  link: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  link: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   fill: { flex: 1 },
   end: { alignSelf: 'flex-end', maxWidth: '100%' },
-  indented: { paddingLeft: PICTURE + 10 },
+  indented: { paddingLeft: PICTURE + spacing.sm },
 });

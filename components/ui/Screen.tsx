@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type RefreshControl
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { areas, colors, sizes, spacing, type Area } from '@/constants/theme';
 import { useLayout } from '@/hooks/useLayout';
+import { SCROLLER_TAB_INDEX } from './keyboardScrolling';
 import { OfflineBar } from './OfflineBar';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { InViewContext, NoticeFloorContext, TabFrameContext } from './surroundings';
@@ -49,6 +50,7 @@ export function Screen({ area, scroll, readable, refreshControl, footer, childre
       >
         {scroll ? (
           <ScrollView
+            tabIndex={SCROLLER_TAB_INDEX}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
             contentContainerStyle={[styles.content, column, floating ? styles.clear : null]}

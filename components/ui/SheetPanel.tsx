@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, sizes, spacing } from '@/constants/theme';
 import { useLayout } from '@/hooks/useLayout';
+import { SCROLLER_TAB_INDEX } from './keyboardScrolling';
 import { SheetHeader, SheetHeadingContext, type SheetHeading } from './SheetHeader';
 
 export interface SheetPanelProps extends SheetHeading {
@@ -52,7 +53,11 @@ export function SheetPanel({ title, subtitle, onClose, fill, footer, children }:
             {fill ? (
               <View style={styles.fill}>{children}</View>
             ) : (
-              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              <ScrollView
+                tabIndex={SCROLLER_TAB_INDEX}
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.content}
+              >
                 {children}
               </ScrollView>
             )}

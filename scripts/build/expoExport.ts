@@ -6,7 +6,14 @@ const EXPO = createRequire(import.meta.url).resolve('expo/bin/cli');
 
 export const APP_SOURCES = [
   ...['app', 'assets', 'components', 'constants', 'domain', 'hooks', 'services', 'store'],
-  ...['app.config.ts', 'metro.config.cjs', 'package-lock.json', 'tsconfig.json', 'scripts/build'],
+  ...[
+    'app.config.ts',
+    'babel.config.cjs',
+    'metro.config.cjs',
+    'package-lock.json',
+    'tsconfig.json',
+    'scripts/build',
+  ],
 ];
 
 /** Runs `expo export`, showing Metro's progress and errors but not its list of files. */
