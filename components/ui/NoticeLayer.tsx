@@ -21,5 +21,6 @@ export function NoticeLayer({ children }: Props) {
 }
 
 const styles = StyleSheet.create({
-  layer: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'box-none' },
+  // A hidden toast rests below this layer, where it would otherwise swallow taps on the footer.
+  layer: { position: 'absolute', overflow: 'hidden', top: 0, left: 0, right: 0, pointerEvents: 'box-none' },
 });

@@ -1,8 +1,10 @@
 import { useEffect, useImperativeHandle, useRef, useState, type Ref } from 'react';
 import {
+  Platform,
   StyleSheet,
   TextInput,
   View,
+  type FocusEvent,
   type StyleProp,
   type TextInputKeyPressEvent,
   type ViewStyle,
@@ -68,6 +70,12 @@ export function QuantityStepper({
     if (next >= min && next <= MAX_QUANTITY) onChange(next);
   }
 
+  function beginTyping({ target }: FocusEvent) {
+    // React Native for Web selects after a timeout, which loses a fast typist's first digit.
+    if (Platform.OS === 'web') (target as unknown as HTMLInputElement).select();
+    onFocus?.();
+  }
+
   function type(text: string) {
     if (!/^\d*$/.test(text)) return;
     const quantity = Number(text);
@@ -105,7 +113,7 @@ export function QuantityStepper({
         value={pending ?? String(value)}
         onChangeText={type}
         onKeyPress={stepWithArrows}
-        onFocus={onFocus}
+        onFocus={beginTyping}
         onBlur={finishTyping}
         onSubmitEditing={onNext}
         submitBehavior={onNext ? 'submit' : 'blurAndSubmit'}
@@ -114,7 +122,7 @@ export function QuantityStepper({
         inputMode="numeric"
         autoComplete="off"
         autoFocus={autoFocus}
-        selectTextOnFocus
+        selectTextOnFocus={Platform.OS !== 'web'}
         maxLength={String(MAX_QUANTITY).length}
         maxFontSizeMultiplier={1.3}
         style={[styles.field, value === 0 && styles.zero]}

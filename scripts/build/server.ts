@@ -13,6 +13,8 @@ export const server: Step = {
   outputs: [`${CODE}/larder.mjs`, MIGRATIONS, PICTURES],
   async run() {
     for (const folder of [CODE, MIGRATIONS, PICTURES]) rmSync(folder, { recursive: true, force: true });
+    cpSync('backend/db/migrations', MIGRATIONS, { recursive: true });
+    copyDemoPictures(PICTURES);
     await build({
       entryPoints: ['backend/cli/larder.ts'],
       outdir: CODE,
@@ -26,7 +28,5 @@ export const server: Step = {
       target: 'node20',
       logLevel: 'warning',
     });
-    cpSync('backend/db/migrations', MIGRATIONS, { recursive: true });
-    copyDemoPictures(PICTURES);
   },
 };
