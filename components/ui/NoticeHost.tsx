@@ -20,6 +20,7 @@ export function NoticeHost({ position }: Props) {
   return (
     <Toast
       config={config}
+      type="notice"
       animationConfig={{ type: 'timing', duration }}
       position={position}
       avoidKeyboard={false}

@@ -21,6 +21,6 @@ export function NoticeLayer({ children }: Props) {
 }
 
 const styles = StyleSheet.create({
-  // A hidden toast rests below this layer, where it would otherwise swallow taps on the footer.
+  // Clipped, so that a toast slides out from behind the footer.
   layer: { position: 'absolute', overflow: 'hidden', top: 0, left: 0, right: 0, pointerEvents: 'box-none' },
 });
