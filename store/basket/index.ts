@@ -1,6 +1,7 @@
 export { nameOf, planFor } from './editing';
-export { offerUndo } from './notices';
+export { namesOf, offerUndo } from './notices';
 export {
+  quoteFor,
   selectBasketKnown,
   selectBasketLine,
   selectBasketLines,
@@ -8,9 +9,9 @@ export {
   selectBasketQuantity,
   selectBasketQuote,
   selectBasketWaiting,
-  selectPriceBook,
   selectPriceChanges,
   selectSkippedLines,
+  selectUnavailableIds,
 } from './selectors';
 export { skippedDismissed } from './slice';
 export {

@@ -1,7 +1,8 @@
-import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 import { quoteLines, type PriceBook } from '@/domain/basketQuote';
 import type { Fulfilment } from '@/domain/wire/branches';
+import type { ProductQuantity } from '@/domain/wire/common';
 import type { RootState } from '../types';
 import { selectPriceLookup, selectProductLookup } from '../catalogue';
 
@@ -29,20 +30,22 @@ export const selectBasketProductIds = createSelector(
   },
 );
 
-export const selectPriceBook = createSelector(
+const selectPriceBook = createSelector(
   [selectProductLookup, selectPriceLookup],
   (product, price): PriceBook => ({ product, price }),
 );
 
-/** Prices the basket for the given fulfilment, or else for the one that the customer last chose. */
-export const selectBasketQuote = createSelector(
-  [
-    selectBasketLines,
-    selectPriceBook,
-    (_state: RootState, fulfilment?: Fulfilment) => fulfilment ?? 'collect',
-  ],
-  quoteLines,
-);
+const rememberedQuote = weakMapMemoize(quoteLines);
+
+/** Today's prices for any lines: for the given fulfilment, or else the one that the customer last chose. */
+export const quoteFor = (state: RootState, lines: readonly ProductQuantity[], fulfilment?: Fulfilment) =>
+  rememberedQuote(lines, selectPriceBook(state), fulfilment ?? 'collect');
+
+export const selectBasketQuote = (state: RootState, fulfilment?: Fulfilment) =>
+  quoteFor(state, selectBasketLines(state), fulfilment);
+
+export const selectUnavailableIds = (state: RootState) =>
+  selectBasketQuote(state).unavailable.map((line) => line.productId);
 
 export const selectPriceChanges = createSelector(
   [selectHeldLines, (state: RootState) => selectBasketQuote(state).lines],

@@ -4,6 +4,7 @@ export {
   selectSavedBasket,
   selectSavedBaskets,
   selectSavedBasketsKnown,
+  selectSavedQuantity,
   selectUnsentChange,
 } from './selectors';
 export {
@@ -13,4 +14,6 @@ export {
   renameSavedBasket,
   saveBasketAs,
   setSavedQuantity,
+  updateFromBasket,
+  type LoadMode,
 } from './thunks';

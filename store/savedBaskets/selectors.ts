@@ -7,6 +7,9 @@ const selectUnsent = (state: RootState) => state.savedBaskets.unsent;
 
 export const selectSavedBasket = (state: RootState, id: string) => state.savedBaskets.baskets[id];
 
+export const selectSavedQuantity = (state: RootState, id: string, productId: string) =>
+  selectSavedBasket(state, id)?.lines.find((line) => line.productId === productId)?.qty ?? 0;
+
 export const selectUnsentChange = (state: RootState, id: string) => state.savedBaskets.unsent[id];
 
 export const selectSavedBasketsKnown = (state: RootState) => state.savedBaskets.known;

@@ -5,9 +5,11 @@ import type { ProductQuantity } from '@/domain/wire/common';
 import type { SavedBasketChange } from '@/domain/wire/savedBaskets';
 import { showNotice, type Notice } from '@/services/device/notices';
 import type { AppThunk } from '../types';
-import { applyBatch, nameOf, offerUndo } from '../basket';
+import { applyBatch, nameOf, offerUndo, selectBasketLines } from '../basket';
 import { selectSavedBasket } from './selectors';
 import { basketSaved, savedBasketChanged, savedBasketDeleted } from './slice';
+
+export type LoadMode = 'replace' | 'sum';
 
 const copyLines = (lines: readonly ProductQuantity[]) =>
   lines.map(({ productId, qty }) => ({ productId, qty }));
@@ -28,21 +30,24 @@ export const saveBasketAs =
     showNotice({ title: t('savedBaskets.saved', { name }) });
   };
 
+/** `droppedId` is another saved basket that this change makes needless. Undo brings it back too. */
 const changeWithUndo =
   (
     id: string,
     change: Pick<SavedBasketChange, 'name' | 'lines'>,
     notice: Notice,
-    alsoUndo?: () => void,
+    droppedId?: string,
   ): AppThunk =>
   (dispatch, getState) => {
     const before = selectSavedBasket(getState(), id);
     if (!before) return;
     const back = { ...(change.name && { name: before.name }), ...(change.lines && { lines: before.lines }) };
+    const dropped = droppedId ? selectSavedBasket(getState(), droppedId) : undefined;
+    if (dropped) dispatch(savedBasketDeleted(dropped.id));
     dispatch(savedBasketChanged({ id, change }));
     const undo = offerUndo(getState, () => {
       dispatch(savedBasketChanged({ id, change: back }));
-      alsoUndo?.();
+      if (dropped) dispatch(basketSaved(dropped));
     });
     showNotice({ ...notice, actions: [undo] });
   };
@@ -51,20 +56,25 @@ const changeWithUndo =
 export const overwriteSavedBasket =
   (id: string, name: string, lines: readonly ProductQuantity[], refusedId?: string): AppThunk =>
   (dispatch, getState) => {
-    const before = selectSavedBasket(getState(), id);
-    const refused = refusedId ? selectSavedBasket(getState(), refusedId) : undefined;
-    if (refused) dispatch(savedBasketDeleted(refused.id));
-    const renamed = name !== before?.name;
-    const title = t(renamed ? 'savedBaskets.savedOver' : 'savedBaskets.updated', {
-      name,
-      old: before?.name ?? '',
-    });
-    const change = { lines: copyLines(lines), ...(renamed && { name }) };
-    dispatch(changeWithUndo(id, change, { title }, () => refused && dispatch(basketSaved(refused))));
+    const old = selectSavedBasket(getState(), id)?.name ?? name;
+    const title = t(name === old ? 'savedBaskets.updated' : 'savedBaskets.savedOver', { name, old });
+    dispatch(
+      changeWithUndo(id, { lines: copyLines(lines), ...(name !== old && { name }) }, { title }, refusedId),
+    );
   };
 
-export const renameSavedBasket = (id: string, name: string) =>
-  changeWithUndo(id, { name }, { title: t('savedBaskets.renamed', { name }) });
+export const updateFromBasket =
+  (id: string): AppThunk =>
+  (dispatch, getState) => {
+    const basket = selectSavedBasket(getState(), id);
+    const lines = selectBasketLines(getState());
+    if (lines.length === 0) showNotice({ title: t('savedBaskets.nothingToUpdate'), tone: 'warning' });
+    else if (basket) dispatch(overwriteSavedBasket(id, basket.name, lines));
+  };
+
+/** `namesakeId` is the basket that holds the name now, which the customer has chosen to overwrite. */
+export const renameSavedBasket = (id: string, name: string, namesakeId?: string) =>
+  changeWithUndo(id, { name }, { title: t('savedBaskets.renamed', { name }) }, namesakeId);
 
 export const deleteSavedBasket =
   (id: string): AppThunk =>
@@ -101,7 +111,7 @@ export const setSavedQuantity =
 
 /** The sums are made here and sent as plain quantities, so a request that is repeated cannot sum twice. */
 export const loadSavedBasket =
-  (id: string, mode: 'replace' | 'sum'): AppThunk =>
+  (id: string, mode: LoadMode): AppThunk =>
   (dispatch, getState, { now }) => {
     const basket = selectSavedBasket(getState(), id);
     if (!basket) return;

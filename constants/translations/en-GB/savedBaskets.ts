@@ -1,5 +1,6 @@
 export const savedBaskets = {
   title: 'Saved baskets',
+  one: 'Saved basket',
   taken: '{{count}} of {{max}} saved',
   empty: {
     title: 'No saved baskets yet',
@@ -8,17 +9,16 @@ export const savedBaskets = {
   notLoaded: { title: 'Could not load your saved baskets', hint: 'Check your connection and try again.' },
   missing: { title: 'This basket is no longer saved', hint: 'It may have been deleted on another device.' },
 
-  summary: '{{lines}} · {{total}}',
   unavailable: '{{count}} unavailable',
-  lastUsed: 'Last used {{when}}',
+  usedToday: 'Last used today',
+  usedYesterday: 'Last used yesterday',
+  usedOn: 'Last used {{day}}',
   neverUsed: 'Not used yet',
-  today: 'today',
-  yesterday: 'yesterday',
   waiting: 'Waiting to sync',
   refused: {
     notice: '“{{name}}” is saved on this device only',
     title: 'On this device only',
-    resolve: 'Sort it out',
+    resolve: 'Overwrite or rename',
   },
 
   saveAs: 'Save basket as…',
@@ -26,7 +26,6 @@ export const savedBaskets = {
   name: 'Basket name',
   nothingToSave: 'The basket is empty, so there is nothing to save. Add a product first.',
   nameTaken: 'You already have a basket called “{{name}}”. Overwrite it, or choose another name.',
-  nameTakenShort: 'You already have a basket called “{{name}}”',
   full: 'All {{max}} places are taken. Choose a basket to overwrite.',
   chooseOne: 'Choose a basket to overwrite',
   overwrite: 'Overwrite “{{name}}”',
@@ -44,7 +43,6 @@ export const savedBaskets = {
   choice: { replace: 'Replace my basket', sum: 'Merge into my basket' },
   capped: '{{lines}} capped at {{max}}',
   skipped: '{{lines}} skipped',
-  nothingAvailable: 'Nothing in this basket can be ordered today. Open it to change its products.',
   loaded: { replace: 'Loaded “{{name}}”', sum: 'Merged “{{name}}” into your basket' },
 
   editHint: 'Changes here are saved as you go, and leave your basket as it is.',

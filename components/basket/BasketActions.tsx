@@ -1,0 +1,19 @@
+import { StyleSheet, View } from 'react-native';
+import { radius, spacing } from '@/constants/theme';
+import { CheckoutButton } from './CheckoutButton';
+import { SaveAsButton } from './SaveAsButton';
+
+export function BasketActions() {
+  return (
+    <View style={styles.actions}>
+      <SaveAsButton style={styles.save} />
+      <CheckoutButton style={styles.checkout} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  save: { flexGrow: 1, borderRadius: radius.card },
+  checkout: { flexGrow: 6 },
+});

@@ -1,0 +1,112 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { SavedBasketsSheet } from '@/components/savedBaskets/SavedBasketsSheet';
+import { Card } from '@/components/ui/Card';
+import type { HeaderActionProps } from '@/components/ui/HeaderAction';
+import { Screen } from '@/components/ui/Screen';
+import { SectionTitle } from '@/components/ui/SectionTitle';
+import { SplitView } from '@/components/ui/SplitView';
+import { spacing } from '@/constants/theme';
+import { t } from '@/constants/translations';
+import { useKeyboardOpen } from '@/hooks/useKeyboardOpen';
+import { useLayout } from '@/hooks/useLayout';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectBasketProductIds } from '@/store/basket';
+import { BasketActions } from './BasketActions';
+import { BasketList } from './BasketList';
+import { BasketTotals } from './BasketTotals';
+import { CheckoutButton } from './CheckoutButton';
+import { RemoveToggle } from './RemoveToggle';
+import { SaveAsButton } from './SaveAsButton';
+import { SearchLink } from './SearchLink';
+
+/** Below this height, pinning the whole table of totals would leave room for only a line or two. */
+const ROOMY_HEIGHT = 720;
+/** From this width a row holds a stepper and a remove button side by side. */
+const ROOMY_WIDTH = 600;
+
+export function BasketScreen() {
+  const { width, height, wide, short, largeText } = useLayout();
+  const typing = useKeyboardOpen();
+  const count = useAppSelector((state) => selectBasketProductIds(state).length);
+  const [showingSaved, setShowingSaved] = useState(false);
+  const [removing, setRemoving] = useState(false);
+  if (removing && count === 0) setRemoving(false);
+
+  const roomyRows = width >= ROOMY_WIDTH;
+  const cramped = !wide && (height < ROOMY_HEIGHT || largeText || typing);
+  const barest = cramped && (short || largeText);
+  const searchInHeader = short && roomyRows;
+  const actions: HeaderActionProps[] = [
+    { label: t('savedBaskets.title'), icon: 'bookmarks', onPress: () => setShowingSaved(true) },
+  ];
+  if (searchInHeader)
+    actions.unshift({
+      label: t('basket.search'),
+      icon: 'search',
+      iconOnly: true,
+      onPress: () => router.navigate('/search'),
+    });
+
+  const footer = (
+    <View style={short ? styles.sideBySide : styles.stacked}>
+      <View style={[styles.stacked, short && styles.half]}>
+        <BasketTotals only={cramped ? 'total' : undefined} />
+      </View>
+      {barest ? <CheckoutButton style={short && styles.half} /> : <BasketActions />}
+    </View>
+  );
+  const summary = (
+    <ScrollView contentContainerStyle={styles.summary}>
+      <SectionTitle title={t('basket.summary')} />
+      <BasketTotals />
+      <CheckoutButton />
+      <SaveAsButton />
+    </ScrollView>
+  );
+
+  return (
+    <Screen
+      title={t('basket.title')}
+      subtitle={count > 0 ? t('common.lines', { count }) : undefined}
+      area="basket"
+      back
+      action={actions}
+      footer={count > 0 && !wide && footer}
+    >
+      <SplitView kind="summary" aside={summary}>
+        <View style={searchInHeader ? styles.gap : styles.tools}>
+          {!searchInHeader && <SearchLink />}
+          {count > 0 && !roomyRows && (
+            <RemoveToggle variant="outlined" removing={removing} onChange={setRemoving} />
+          )}
+        </View>
+        <BasketList controls={roomyRows ? 'both' : removing ? 'remove' : 'stepper'}>
+          {cramped && (
+            <Card>
+              <BasketTotals only="breakdown" />
+            </Card>
+          )}
+          {barest && <SaveAsButton />}
+        </BasketList>
+      </SplitView>
+      <SavedBasketsSheet open={showingSaved} onClose={() => setShowingSaved(false)} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  tools: {
+    flexDirection: 'row',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.sm,
+  },
+  gap: { height: spacing.sm },
+  stacked: { gap: spacing.sm },
+  sideBySide: { flexDirection: 'row', alignItems: 'center', gap: spacing.xl },
+  half: { flex: 1 },
+  summary: { gap: spacing.md, padding: spacing.lg },
+});
