@@ -4,7 +4,7 @@ import { unavailableReason } from '@/domain/availability';
 import { planBatch, type BatchLine, type BatchMode } from '@/domain/basketBatch';
 import type { ProductQuantity } from '@/domain/wire/common';
 import type { AppThunk, RootState } from '../types';
-import { selectPrice, selectProduct } from '../catalogue';
+import { selectPrice, selectProduct } from '../catalogue/selectors';
 import { selectBasketLine, selectBasketLines, selectBasketQuantity } from './selectors';
 import { linesEdited, type LineEdit } from './slice';
 

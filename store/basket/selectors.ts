@@ -4,7 +4,8 @@ import { quoteLines, type PriceBook } from '@/domain/basketQuote';
 import type { Fulfilment } from '@/domain/wire/branches';
 import type { ProductQuantity } from '@/domain/wire/common';
 import type { RootState } from '../types';
-import { selectPriceLookup, selectProductLookup } from '../catalogue';
+import { selectPriceLookup, selectProductLookup } from '../catalogue/selectors';
+import { selectAssumedFulfilment } from '../orders/selectors';
 
 const selectHeldLines = (state: RootState) => state.basket.lines;
 
@@ -39,7 +40,7 @@ const rememberedQuote = weakMapMemoize(quoteLines);
 
 /** Today's prices for any lines: for the given fulfilment, or else the one that the customer last chose. */
 export const quoteFor = (state: RootState, lines: readonly ProductQuantity[], fulfilment?: Fulfilment) =>
-  rememberedQuote(lines, selectPriceBook(state), fulfilment ?? 'collect');
+  rememberedQuote(lines, selectPriceBook(state), fulfilment ?? selectAssumedFulfilment(state));
 
 export const selectBasketQuote = (state: RootState, fulfilment?: Fulfilment) =>
   quoteFor(state, selectBasketLines(state), fulfilment);
