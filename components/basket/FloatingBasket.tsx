@@ -9,7 +9,13 @@ import { formatPence } from '@/domain/money';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectBasketProductIds, selectBasketQuote } from '@/store/basket';
 
-export function FloatingBasket() {
+interface Props {
+  onPress?: () => void;
+}
+
+const openBasket = () => router.navigate('/basket');
+
+export function FloatingBasket({ onPress = openBasket }: Props) {
   const count = useAppSelector((state) => selectBasketProductIds(state).length);
   const totalPence = useAppSelector((state) => selectBasketQuote(state).totals.totalPence);
   if (count === 0) return null;
@@ -17,7 +23,7 @@ export function FloatingBasket() {
   return (
     <Tappable
       label={t('basket.open', { lines: t('common.lines', { count }), total })}
-      onPress={() => router.navigate('/basket')}
+      onPress={() => onPress()}
       style={styles.pill}
     >
       <Icon name="cart" size={24} color={colors.onSolid} />
