@@ -1,7 +1,8 @@
 import { Tabs } from 'expo-router/js-tabs';
 import { Platform } from 'react-native';
+import { PaneDock } from '@/components/navigation/PaneDock';
 import { TabBar } from '@/components/navigation/TabBar';
-import { TABS } from '@/components/navigation/tabs';
+import { hasBasketPane, TABS } from '@/components/navigation/tabs';
 import { TabScene } from '@/components/navigation/TabScene';
 import { useLayout } from '@/hooks/useLayout';
 
@@ -14,6 +15,12 @@ export default function TabLayout() {
       screenOptions={{ headerShown: false, tabBarPosition: wide ? 'left' : 'bottom' }}
       tabBar={(bar) => <TabBar {...bar} />}
       screenLayout={({ route, children }) => <TabScene name={route.name}>{children}</TabScene>}
+      layout={({ state, children }) => (
+        <>
+          {children}
+          {wide && hasBasketPane(state.routes[state.index]?.name) && <PaneDock />}
+        </>
+      )}
     >
       {TABS.map(({ name }) => (
         <Tabs.Screen key={name} name={name} />
