@@ -1,9 +1,10 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState } from 'react';
+import { useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ProductTile } from '@/components/product/ProductTile';
 import { sizes, spacing } from '@/constants/theme';
 import { useLayout } from '@/hooks/useLayout';
+import { useTopFirst } from '@/hooks/useTopFirst';
 
 interface Props {
   products: { id: string }[];
@@ -15,17 +16,27 @@ interface Props {
 
 const NO_ANCHORING = { disabled: true };
 
-const inRows = (products: { id: string }[], columns: number) =>
-  Array.from({ length: Math.ceil(products.length / columns) }, (_, row) =>
-    products.slice(row * columns, (row + 1) * columns).map(({ id }) => id),
-  );
+interface Row {
+  ids: string[];
+  query: string;
+}
+
+const inRows = (products: { id: string }[], columns: number, query: string): Row[] =>
+  Array.from({ length: Math.ceil(products.length / columns) }, (_, row) => ({
+    ids: products.slice(row * columns, (row + 1) * columns).map(({ id }) => id),
+    query,
+  }));
 
 /** The list's items are whole rows: its own columns need a second layout pass to level their heights. */
 export function ProductGrid({ products, query, searchKey, onEndReached }: Props) {
   const { columns } = useLayout();
   const [width, setWidth] = useState(0);
-  const list = useRef<FlashListRef<string[]>>(null);
+  const list = useRef<FlashListRef<Row>>(null);
   const firstInView = useRef(0);
+  const rows = useMemo(() => inRows(products, columns, query), [products, columns, query]);
+  // Rows left over from another number of columns would not fit, and would be scrolled by the wrong count.
+  const turning = useDeferredValue(columns) !== columns;
+  const shown = useTopFirst(rows, turning ? rows.length : 1);
   const tileWidth = Math.floor((width - 2 * spacing.lg - (columns - 1) * spacing.md) / columns);
 
   useEffect(() => {
@@ -47,11 +58,11 @@ export function ProductGrid({ products, query, searchKey, onEndReached }: Props)
       {width > 0 && (
         <FlashList
           ref={list}
-          data={inRows(products, columns)}
+          data={shown}
           renderItem={({ item }) => (
             <View style={styles.row}>
-              {item.map((id, column) => (
-                <ProductTile key={column} productId={id} width={tileWidth} highlight={query} />
+              {item.ids.map((id, column) => (
+                <ProductTile key={column} productId={id} width={tileWidth} highlight={item.query} />
               ))}
             </View>
           )}

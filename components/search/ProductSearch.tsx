@@ -1,28 +1,30 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { BasketStepper } from '@/components/basket/BasketStepper';
 import { NothingFound } from '@/components/catalogue/NothingFound';
 import { PartialRangeBanner } from '@/components/catalogue/PartialRangeBanner';
-import { ProductRow } from '@/components/product/ProductRow';
-import { CardRow } from '@/components/ui/CardRow';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SearchField } from '@/components/ui/SearchField';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { sizes, spacing } from '@/constants/theme';
 import { t } from '@/constants/translations';
+import { skuStartsWith } from '@/domain/search';
 import { useFoundProducts } from '@/hooks/useFoundProducts';
 import { useAppSelector } from '@/hooks/useStore';
+import { useTopFirst } from '@/hooks/useTopFirst';
 import { useTypeOver } from '@/hooks/useTypeOver';
 import { selectProductLookup } from '@/store/catalogue';
 import { NO_FILTERS } from '@/store/catalogue/finding';
 import { selectOwnProductIds } from '@/store/prediction';
+import { SearchResult, type Result } from './SearchResult';
 
 interface Props {
   /** The control on each result. By default it adds to the basket. */
   renderTrailing?: (productId: string) => ReactNode;
 }
 
+const ABOVE_KEYBOARD = 5;
 const NO_ANCHORING = { disabled: true };
 const addToBasket = (productId: string) => <BasketStepper productId={productId} />;
 
@@ -31,12 +33,21 @@ export function ProductSearch({ renderTrailing = addToBasket }: Props) {
   const [typed, setTyped] = useState('');
   const field = useRef<TextInput>(null);
   const text = useRef('');
-  const list = useRef<FlashListRef<string>>(null);
+  const list = useRef<FlashListRef<Result>>(null);
   const typeOver = useTypeOver(field, text);
   const { products, query, showMore } = useFoundProducts(typed, NO_FILTERS, false);
   const ownIds = useAppSelector(selectOwnProductIds);
   const productOf = useAppSelector(selectProductLookup);
-  const ids = query ? products.map(({ id }) => id) : ownIds.filter((id) => productOf(id)?.active);
+  const matches = useMemo(() => {
+    const shown = query
+      ? products
+      : ownIds.flatMap((id) => productOf(id) ?? []).filter(({ active }) => active);
+    return shown.map(({ id, sku }, at): Result => {
+      const note = query && skuStartsWith(sku, query) ? t('catalogue.search.sku', { sku }) : undefined;
+      return { id, query, note, first: at === 0, last: at === shown.length - 1 };
+    });
+  }, [query, products, ownIds, productOf]);
+  const results = useTopFirst(matches, ABOVE_KEYBOARD);
 
   useEffect(() => {
     text.current = typed;
@@ -53,7 +64,7 @@ export function ProductSearch({ renderTrailing = addToBasket }: Props) {
         placeholder={t('catalogue.searchPlaceholder')}
         style={styles.field}
       />
-      {ids.length > 0 ? (
+      {results.length > 0 ? (
         <>
           {query ? (
             <PartialRangeBanner />
@@ -62,17 +73,11 @@ export function ProductSearch({ renderTrailing = addToBasket }: Props) {
           )}
           <FlashList
             ref={list}
-            data={ids}
-            renderItem={({ item, index }) => (
-              <CardRow first={index === 0} last={index === ids.length - 1}>
-                <ProductRow
-                  productId={item}
-                  highlight={query}
-                  trailing={<View {...typeOver}>{renderTrailing(item)}</View>}
-                />
-              </CardRow>
+            data={results}
+            renderItem={({ item }) => (
+              <SearchResult {...item} renderTrailing={renderTrailing} aroundTrailing={typeOver} />
             )}
-            drawDistance={50}
+            drawDistance={100}
             maintainVisibleContentPosition={NO_ANCHORING}
             keyboardShouldPersistTaps="handled"
             onEndReached={showMore}

@@ -1,5 +1,5 @@
 import { NEAR, Vocabulary } from './Vocabulary';
-import { isSearchable, queryWords, wordsOf } from './words';
+import { bareSku, isSearchable, queryWords, wordsOf } from './words';
 
 export interface Searchable {
   id: string;
@@ -14,12 +14,12 @@ interface Entry<Product> {
   name: string;
 }
 
-export interface Selection<Product> {
+interface Selection<Product> {
   limit: number;
   accept?: (product: Product) => boolean;
 }
 
-export interface Found<Product> {
+interface Found<Product> {
   products: Product[];
   /** How many there are without the limit. */
   total: number;
@@ -76,7 +76,7 @@ export class ProductIndex<Product extends Searchable> {
     if (known) this.remove(product.id);
     const slot = this.entries.length;
     const words = wordsOf(product.name);
-    const sku = wordsOf(product.sku).join('');
+    const sku = bareSku(product.sku);
     this.entries.push({ product, name: words.join(' ') });
     this.skus.push(sku);
     this.slotsById.set(product.id, slot);

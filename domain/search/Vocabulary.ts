@@ -7,7 +7,7 @@ interface Term {
   slots: number[];
 }
 
-export interface WordMatch {
+interface WordMatch {
   slots: readonly number[];
   /** 0 for the word itself, 1 for its start, and from `NEAR` up for other spellings. */
   cost: number;

@@ -24,18 +24,17 @@ export function alternativesTo<Product extends ProductRow>(
       index.list({ limit: CANDIDATES_PER_WORD, accept: related }),
     ].flatMap(({ products }) => products),
   );
-  const likeness = (product: Product) => {
-    const shared = wordsOf(product.name).filter((word) => words.includes(word));
+  const scored = Array.from(candidates, (product) => {
+    const shared = new Set(wordsOf(product.name).filter((word) => words.includes(word)));
     const prices = [product.unitPricePence, wanted.unitPricePence];
-    return (
-      new Set(shared).size +
-      (shared.includes(words.at(-1) ?? '') ? 1 : 0) +
+    const score =
+      shared.size +
+      (shared.has(words.at(-1) ?? '') ? 1 : 0) +
       (product.categoryId === wanted.categoryId ? 1 : 0) +
-      Math.min(...prices) / Math.max(...prices)
-    );
-  };
-  return Array.from(candidates, (product) => ({ product, score: likeness(product) }))
-    .sort((a, b) => b.score - a.score)
-    .slice(0, limit)
-    .map(({ product }) => product);
+      Math.min(...prices) / Math.max(...prices);
+    return { product, score, namesake: shared.size > 0 };
+  }).sort((a, b) => b.score - a.score);
+  // Eggs share a category with butter, and are worth showing only when no other butter is.
+  const namesakes = scored.filter(({ namesake }) => namesake);
+  return (namesakes.length > 0 ? namesakes : scored).slice(0, limit).map(({ product }) => product);
 }

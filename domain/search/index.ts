@@ -1,3 +1,3 @@
-export { highlightRanges, matchesText } from './matchText';
-export { ProductIndex, type Found } from './ProductIndex';
-export { isSearchable, MAX_QUERY_LENGTH, wordsOf } from './words';
+export { filterByText, highlightRanges, matchesText } from './matchText';
+export { ProductIndex } from './ProductIndex';
+export { isSearchable, MAX_QUERY_LENGTH, skuStartsWith } from './words';

@@ -1,5 +1,5 @@
 import { singularsOf, slipsAllowed, slipsBetween } from './spelling';
-import { fold, queryWords, WORD } from './words';
+import { fold, queryWords, WORD, wordsOf } from './words';
 
 /** Characters `start` up to, but not including, `end`. */
 type TextRange = [start: number, end: number];
@@ -44,4 +44,18 @@ export function highlightRanges(text: string, query: string): TextRange[] {
     ends.set(start, Math.max(end, ends.get(start) ?? 0));
   }
   return Array.from(ends).sort(([a], [b]) => a - b);
+}
+
+/** The items whose text has words that the query begins or, when there are none, that it nearly spells. */
+export function filterByText<Item>(
+  items: readonly Item[],
+  query: string,
+  textOf: (item: Item) => string,
+): Item[] {
+  const typed = queryWords(query);
+  const begun = items.filter((item) => {
+    const words = wordsOf(textOf(item));
+    return typed.every((start) => words.some((word) => word.startsWith(start)));
+  });
+  return begun.length > 0 ? begun : items.filter((item) => matchesText(textOf(item), query));
 }

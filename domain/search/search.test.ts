@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { highlightRanges, matchesText, ProductIndex } from '.';
+import { filterByText, highlightRanges, matchesText, ProductIndex } from '.';
 
 const product = (name, sku = name.toUpperCase().split('').reverse().join(''), active = true) => ({
   id: name,
@@ -155,6 +155,12 @@ describe('highlights', () => {
       }),
       { seed: 1 },
     );
+  });
+
+  test('a short list falls back on near spellings only when nothing else matches', () => {
+    const list = ['Battered cod', 'Salted butter'];
+    expect(filterByText(list, 'butter', String)).toEqual(['Salted butter']);
+    expect(filterByText(list, 'saltd', String)).toEqual(['Salted butter']);
   });
 
   test('a short list is matched on every word', () => {

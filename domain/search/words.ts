@@ -18,7 +18,12 @@ export function fold(text: string): string {
 
 export const wordsOf = (text: string): string[] => fold(text).match(WORD) ?? [];
 
-export const MIN_QUERY_LENGTH = 2;
+/** A SKU without its punctuation, which people leave out. */
+export const bareSku = (sku: string) => wordsOf(sku).join('');
+
+export const skuStartsWith = (sku: string, query: string) => bareSku(sku).startsWith(bareSku(query));
+
+const MIN_QUERY_LENGTH = 2;
 export const MAX_QUERY_LENGTH = 140;
 const MAX_QUERY_WORDS = 12;
 

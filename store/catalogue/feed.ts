@@ -18,16 +18,12 @@ const dropRange: AppThunk<Promise<void>> = (dispatch, _getState, { catalogueCach
   return catalogueCache.dropRange();
 };
 
-const readOffers =
-  (revision: string): AppThunk<Promise<void>> =>
-  async (dispatch, getState, { http, now }) => {
-    if (revision === getState().catalogue.revision) return;
-    const [categories, promotions] = await Promise.all([getCategories(http), getPromotions(http)]);
-    const held = getState().catalogue;
-    if (!sameJson(categories, held.categories)) dispatch(categoriesReceived(categories));
-    if (!sameJson(promotions, held.promotions)) dispatch(promotionsReceived({ promotions, now: now() }));
-    dispatch(revisionRead(revision));
-  };
+export const readOffers: AppThunk<Promise<void>> = async (dispatch, getState, { http, now }) => {
+  const [categories, promotions] = await Promise.all([getCategories(http), getPromotions(http)]);
+  const held = getState().catalogue;
+  if (!sameJson(categories, held.categories)) dispatch(categoriesReceived(categories));
+  if (!sameJson(promotions, held.promotions)) dispatch(promotionsReceived({ promotions, now: now() }));
+};
 
 /** Reads the changes feed to its end. Each page is stored as it comes, so an interrupted download carries on. */
 export const followFeed: AppThunk<Promise<void>> = async (dispatch, getState, { http, catalogueCache }) => {
@@ -42,7 +38,10 @@ export const followFeed: AppThunk<Promise<void>> = async (dispatch, getState, { 
     const page = await getChanges(http, before.cursor);
     more = page.more;
     if (page.reset) await dispatch(dropRange);
-    await dispatch(readOffers(page.revision));
+    if (page.revision !== before.revision) {
+      await dispatch(readOffers);
+      dispatch(revisionRead(page.revision));
+    }
     if (page.cursor === before.cursor) continue;
 
     const rows = unpackRows(page);

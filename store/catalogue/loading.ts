@@ -1,17 +1,17 @@
 import type { PublishedRow } from '@/domain/wire/catalogue';
 import type { AppThunk } from '../types';
 import type { CatalogueCache } from './cache';
-import { indexOfShelves } from './searchIndex';
+import { indexSlice } from './searchIndex';
 import { selectShelves } from './selectors';
 import { detailsReceived, feedAdvanced, productsReceived } from './slice';
 
 /** Lets taps and paints in between slices of work. */
-export const nextTask = () => new Promise<void>((resolve) => setTimeout(resolve, 0));
+const nextTask = () => new Promise<void>((resolve) => setTimeout(resolve, 0));
 
-/** Indexes what has just been shelved, in a task of its own, so that no keystroke has to. */
+/** Indexes what has just been shelved, in tasks of its own, so that no keystroke has to. */
 export const indexShelved: AppThunk<Promise<void>> = async (_dispatch, getState) => {
-  await nextTask();
-  indexOfShelves(selectShelves(getState()));
+  do await nextTask();
+  while (indexSlice(selectShelves(getState())));
   await nextTask();
 };
 

@@ -1,16 +1,18 @@
 import { customerForgotten } from '../persist';
 import type { Syncer } from '../types';
-import { followFeed } from './feed';
+import { followFeed, readOffers } from './feed';
 import { loadStoredRange } from './loading';
 import { fetchOwnProducts, storeOwnProducts } from './ownProducts';
 import { reprice } from './priceClock';
 import { refreshEnded } from './slice';
 
 export const catalogueSyncer: Syncer = {
-  async pull(dispatch) {
+  async pull(dispatch, getState) {
     try {
       dispatch(reprice);
       await dispatch(loadStoredRange);
+      // On a new device, prices must be right before the first product is shown at one.
+      if (getState().catalogue.categories.length === 0) await dispatch(readOffers);
       await dispatch(fetchOwnProducts);
       await dispatch(followFeed);
       // Some of them may have just changed.

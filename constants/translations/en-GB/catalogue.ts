@@ -27,6 +27,7 @@ export const catalogue = {
   },
   search: {
     title: 'Search',
+    sku: 'SKU {{sku}}',
     own: 'Your products',
     startTitle: 'What do you need?',
     startHint: 'Type two letters of a name or a SKU.',
