@@ -5,6 +5,7 @@ import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { t } from '@/constants/translations';
 import { cardExpired } from '@/domain/cards';
 import { NEW_CARD, type CardSelection, type PayingCard } from '@/domain/checkout/cardChoice';
+import type { CardEntry } from '@/hooks/useCardEntry';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectCards } from '@/store/cards';
 import { describeExpiry } from './describeExpiry';
@@ -15,10 +16,11 @@ interface Props {
   /** The card that the selection comes to. Without one, a new card is what is offered. */
   card?: PayingCard;
   now: number;
+  entry: CardEntry;
   onChange: (selection: CardSelection) => void;
 }
 
-export function CardChoices({ selection, card, now, onChange }: Props) {
+export function CardChoices({ selection, card, now, entry, onChange }: Props) {
   const cards = useAppSelector(selectCards);
   const savedId = card && 'id' in card ? card.id : undefined;
   const { entered } = selection;
@@ -53,11 +55,7 @@ export function CardChoices({ selection, card, now, onChange }: Props) {
         />
       )}
       {!savedId && entered && (
-        <EnterCardButton
-          title={t('checkout.card.enterAnother')}
-          variant="secondary"
-          onEntered={(another) => onChange({ ...selection, cardId: NEW_CARD, entered: another })}
-        />
+        <EnterCardButton title={t('checkout.card.enterAnother')} variant="secondary" entry={entry} />
       )}
     </>
   );

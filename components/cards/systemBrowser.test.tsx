@@ -6,8 +6,8 @@ import { renderScreen } from '@/components/testing/renderScreen';
 import { sampleOrder } from '@/domain/checkout/testing/samples';
 import { SERVER_TIME_HEADER } from '@/domain/wire/auth';
 import { cardSetupRequestSchema } from '@/domain/wire/payments';
+import { selectChoices } from '@/store/checkout';
 import { ordersReceived } from '@/store/orders';
-import { EnterCardButton } from './EnterCardButton';
 
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
 jest.mock('expo-notifications', () => ({ getPermissionsAsync: async () => ({ granted: true }) }));
@@ -18,28 +18,36 @@ const card = { token: 'set_1', brand: 'Visa', last4: '4242', expMonth: 8, expYea
 const reply = (data) => ({ data, headers: { [SERVER_TIME_HEADER]: Date.now() } });
 
 async function enterCard(result) {
-  const onEntered = jest.fn();
-  const server = jest.fn(({ method }) => reply(method === 'post' ? { id: 'set_1', url: CARD_PAGE } : result));
-  await renderScreen(<EnterCardButton title="Enter card" onEntered={onEntered} />, { server });
-  fireEvent.press(screen.getByRole('button', { name: 'Enter card' }));
-  await waitFor(() => expect(server).toHaveBeenCalledTimes(2));
-  await waitFor(() => expect(screen.getByRole('button', { name: 'Enter card' })).toBeEnabled());
-  return { onEntered, setupRequest: JSON.parse(server.mock.calls[0][0].data) };
+  const order = sampleOrder({ status: 'payment_failed' });
+  const replies = { '/payments/setup': { id: 'set_1', url: CARD_PAGE }, '/payments/setup/set_1': result };
+  const server = jest.fn(({ url }) => reply(replies[url] ?? order));
+  const { store } = await renderScreen(<Confirmation orderId={order.id} />, {
+    actions: [ordersReceived([order])],
+    server,
+  });
+  const sentTo = (path) => server.mock.calls.find(([{ url }]) => url === path)?.[0];
+  fireEvent.press(screen.getByRole('button', { name: 'Retry with a new card' }));
+  await waitFor(() => expect(sentTo('/payments/setup/set_1')).toBeDefined());
+  await waitFor(() => expect(screen.getByRole('button', { name: /^Retry/ })).toBeEnabled());
+  return {
+    entered: selectChoices(store.getState()).card.entered,
+    setupRequest: JSON.parse(sentTo('/payments/setup').data),
+  };
 }
 
 it('takes a card in the system browser, and returns by a link that is not a screen', async () => {
   openAuthSessionAsync.mockResolvedValue({ type: 'success' });
-  const { onEntered, setupRequest } = await enterCard({ card });
+  const { entered, setupRequest } = await enterCard({ card });
   const { returnUrl } = cardSetupRequestSchema.parse(setupRequest);
   expect(openAuthSessionAsync.mock.calls).toEqual([[CARD_PAGE, returnUrl, expect.anything()]]);
-  expect(onEntered).toHaveBeenCalledWith(card);
+  expect(entered).toEqual(card);
   expect(redirectSystemPath({ path: returnUrl, initial: false })).toBeNull();
   expect(redirectSystemPath({ path: 'larder://order/1', initial: false })).toBe('larder://order/1');
 });
 
 it('has no card when the browser is closed early', async () => {
   openAuthSessionAsync.mockResolvedValue({ type: 'cancel' });
-  expect((await enterCard({ card: null })).onEntered).not.toHaveBeenCalled();
+  expect((await enterCard({ card: null })).entered).toBeUndefined();
 });
 
 it('says so when there is no browser to open', async () => {

@@ -1,11 +1,13 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { CardChoices } from '@/components/cards/CardChoices';
+import { ProcessorPage } from '@/components/cards/ProcessorPage';
 import { Screen } from '@/components/ui/Screen';
 import { SplitView } from '@/components/ui/SplitView';
 import { sizes, spacing } from '@/constants/theme';
 import { t } from '@/constants/translations';
 import { STEPS, type Choices, type Step } from '@/domain/checkout/plan';
+import { useCardEntry } from '@/hooks/useCardEntry';
 import { useCheckoutPlan } from '@/hooks/useCheckoutPlan';
 import { useLayout } from '@/hooks/useLayout';
 import { useNow } from '@/hooks/useNow';
@@ -41,6 +43,13 @@ export function CheckoutSteps() {
   const step = opened && STEPS.indexOf(opened) < STEPS.indexOf(furthest) ? opened : furthest;
   const previous = STEPS[STEPS.indexOf(step) - 1];
 
+  // Held here because rotating moves its button between the footer and the summary.
+  const entry = useCardEntry(() => setOpened(undefined));
+
+  // Whatever comes of a tap on Pay is explained at the top.
+  const scroller = useRef<ScrollView>(null);
+  useEffect(() => void scroller.current?.scrollTo({ y: 0, animated: false }), [step, paying]);
+
   function choose(change: Partial<Choices>, stay?: Step) {
     dispatch(choicesMade(change));
     setOpened(stay);
@@ -56,7 +65,7 @@ export function CheckoutSteps() {
     unpaid && !paying ? (
       <UnpaidOrderActions order={unpaid} />
     ) : (
-      <StepAction step={step} plan={plan} choices={choices} onContinue={choose} />
+      <StepAction step={step} plan={plan} choices={choices} entry={entry} onContinue={choose} />
     );
 
   function backTo() {
@@ -81,7 +90,7 @@ export function CheckoutSteps() {
           </SummaryPane>
         }
       >
-        <ScrollView key={step} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <ScrollView ref={scroller} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           <StepTrail current={step} furthest={furthest} onOpen={(next) => !paying && setOpened(next)} />
           <CheckoutNotices onReloadSlots={reloadSlots} />
           {step === 'fulfilment' && (
@@ -102,6 +111,7 @@ export function CheckoutSteps() {
             <CardChoices
               selection={choices.card}
               card={plan.card}
+              entry={entry}
               now={now}
               onChange={(card) => choose({ card }, step)}
             />
@@ -121,6 +131,7 @@ export function CheckoutSteps() {
           )}
         </ScrollView>
       </SplitView>
+      {entry.page && <ProcessorPage {...entry.page} />}
     </Screen>
   );
 }

@@ -1,15 +1,18 @@
 import { router } from 'expo-router';
 import { CardChoices } from '@/components/cards/CardChoices';
 import { EnterCardButton } from '@/components/cards/EnterCardButton';
+import { ProcessorPage } from '@/components/cards/ProcessorPage';
 import { CancelOrderButton } from '@/components/orders/CancelOrderButton';
+import { describeCard } from '@/components/orders/describe';
 import { HoldCountdown } from '@/components/orders/HoldCountdown';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { t } from '@/constants/translations';
-import { chooseCard, NEW_CARD, type CardSelection } from '@/domain/checkout/cardChoice';
+import { chooseCard, type CardSelection } from '@/domain/checkout/cardChoice';
 import { formatPence } from '@/domain/money';
 import type { Order } from '@/domain/wire/orders';
+import { useCardEntry } from '@/hooks/useCardEntry';
 import { useNow } from '@/hooks/useNow';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { selectCards } from '@/store/cards';
@@ -40,6 +43,8 @@ export function RetryPayment({ order }: Props) {
   const offline = useAppSelector(selectOffline);
   const refusal = useAppSelector(selectRefusal);
   const basketDiffers = useAppSelector((state) => selectBasketDiffers(state, order));
+  const entry = useCardEntry();
+  const { failureReason, card: tried } = order.payment;
   const failed = order.status === 'payment_failed';
   const select = (next: CardSelection) => dispatch(choicesMade({ card: next }));
 
@@ -55,10 +60,7 @@ export function RetryPayment({ order }: Props) {
       onPress={() => dispatch(payForOrder(order, card))}
     />
   ) : (
-    <EnterCardButton
-      title={t(failed ? 'checkout.payment.retryNew' : 'checkout.card.enter')}
-      onEntered={(entered) => select({ ...selection, cardId: NEW_CARD, entered })}
-    />
+    <EnterCardButton title={t(failed ? 'checkout.payment.retryNew' : 'checkout.card.enter')} entry={entry} />
   );
 
   return (
@@ -68,7 +70,9 @@ export function RetryPayment({ order }: Props) {
           tone="error"
           icon="alert"
           title={t('checkout.payment.failed')}
-          message={[order.payment.failureReason, t('checkout.payment.notCharged')].filter(Boolean).join('\n')}
+          message={[failureReason, tried && t('checkout.payment.notCharged', { card: describeCard(tried) })]
+            .filter(Boolean)
+            .join('\n')}
         />
       ) : (
         <Outcome
@@ -78,7 +82,7 @@ export function RetryPayment({ order }: Props) {
           message={t('checkout.payment.awaitingHint')}
         />
       )}
-      <HoldCountdown order={order} />
+      <HoldCountdown order={order} align="center" />
       <SendingBanner />
       {refusal && <Banner tone="error" message={refusal} />}
       {basketDiffers && !paying && (
@@ -91,8 +95,9 @@ export function RetryPayment({ order }: Props) {
         </Banner>
       )}
       <OrderTicket order={order} />
-      <CardChoices selection={selection} card={card} now={now} onChange={select} />
+      <CardChoices selection={selection} card={card} now={now} entry={entry} onChange={select} />
       {!basketDiffers && !paying && <CancelOrderButton order={order} title={t('checkout.payment.cancel')} />}
+      {entry.page && <ProcessorPage {...entry.page} />}
     </Screen>
   );
 }

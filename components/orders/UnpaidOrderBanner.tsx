@@ -36,7 +36,7 @@ export function UnpaidOrderBanner() {
       }
       action={{ label: t('orders.pay'), onPress }}
     >
-      {!awaitsBank(order) && <HoldCountdown order={order} align="flex-start" />}
+      {!awaitsBank(order) && <HoldCountdown order={order} />}
     </Banner>
   );
 }

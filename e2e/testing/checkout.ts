@@ -15,7 +15,7 @@ export async function continueFrom(page: Page, step: string) {
 
 /** Types a test card into the processor's page, once that is open. */
 export async function typeCard(page: Page, card: TestCardName) {
-  const form = page.frameLocator('iframe[title="Card details"]');
+  const form = page.frameLocator('iframe[title="New card"]');
   await form.getByLabel('Card number').fill(TEST_CARDS[card].number);
   await form.getByLabel('Expiry date').fill('08/39');
   await form.getByLabel('Security code').fill('123');

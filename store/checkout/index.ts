@@ -8,6 +8,6 @@ export {
   selectPlaces,
   selectRefusal,
 } from './selectors';
-export { choicesMade, outcomeSeen, paymentAbandoned } from './slice';
+export { cardEntered, choicesMade, outcomeSeen, paymentAbandoned } from './slice';
 export { useSlotsQuery } from './slots';
 export { cancelUnpaidOrder, openCheckout, payForBasket, payForOrder } from './thunks';

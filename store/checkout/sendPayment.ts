@@ -88,7 +88,9 @@ const pay =
       dispatch(ordersReceived([await (retry ? retryCharge : charge)(http, orderId, card)]));
       dispatch(paymentAnswered());
     } catch (error) {
-      const { refused, status, message } = failureOf(error);
+      const { refused, status, code, message } = failureOf(error);
+      // Nothing was attempted, so the customer can try the same card when they choose to.
+      if (code === 'processor_unavailable') return dispatch(settle(orderId, message));
       if (!refused) throw error;
       void sync('cards');
       await dispatch(settle(orderId, status === 404 ? t('checkout.card.gone') : message));

@@ -1,4 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { NEW_CARD, type EnteredCard } from '@/domain/checkout/cardChoice';
 import type { Choices } from '@/domain/checkout/plan';
 import { HOUR_MS } from '@/domain/londonTime';
 import type { NewOrder } from '@/domain/wire/orders';
@@ -37,6 +38,9 @@ const slice = createSlice({
     choicesMade(state, { payload }: PayloadAction<Partial<Choices>>) {
       Object.assign(state.choices, payload);
     },
+    cardEntered({ choices }, { payload: entered }: PayloadAction<EnteredCard>) {
+      choices.card = { ...choices.card, cardId: NEW_CARD, entered };
+    },
     paymentStarted(state, { payload }: PayloadAction<PendingPayment>) {
       state.pending = payload;
       state.refusal = undefined;
@@ -72,6 +76,7 @@ const slice = createSlice({
 
 export const {
   cardChoiceDropped,
+  cardEntered,
   checkoutOpened,
   choicesMade,
   orderPaid,
