@@ -7,7 +7,7 @@ import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { spacing } from '@/constants/theme';
 import { t } from '@/constants/translations';
-import { matchesText } from '@/domain/search';
+import { filterByText } from '@/domain/search';
 import { STORAGE_GROUPS, type StorageGroup } from '@/domain/storage';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { addFavouritesToBasket, removeFavourite, selectFavouriteLines } from '@/store/favourites';
@@ -33,7 +33,7 @@ export function FavouritesScreen() {
 
   if (lines.length === 0) return <NoFavourites />;
 
-  const matches = query ? lines.filter(({ name, sku }) => matchesText(`${name} ${sku}`, query)) : lines;
+  const matches = query ? filterByText(lines, query, ({ name, sku }) => `${name} ${sku}`) : lines;
   const sections = STORAGE_GROUPS.map((group) => ({
     title: t(`favourites.storage.${group}`),
     icon: storageIcons[group],

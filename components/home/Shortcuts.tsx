@@ -1,5 +1,7 @@
 import { router } from 'expo-router';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { SavedBasketsSheet } from '@/components/savedBaskets/SavedBasketsSheet';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
@@ -9,6 +11,7 @@ import { useLayout } from '@/hooks/useLayout';
 
 export function Shortcuts() {
   const { largeText } = useLayout();
+  const [choosingSaved, setChoosingSaved] = useState(false);
   const shortcuts = [
     {
       label: t('home.fromFavourites'),
@@ -21,6 +24,12 @@ export function Shortcuts() {
       icon: 'sparkles',
       color: areas.orders.solid,
       onPress: () => router.navigate('/usual-order'),
+    },
+    {
+      label: t('home.savedBaskets'),
+      icon: 'bookmarks',
+      color: colors.primary,
+      onPress: () => setChoosingSaved(true),
     },
   ] as const;
   return (
@@ -35,6 +44,7 @@ export function Shortcuts() {
           </Tappable>
         ))}
       </View>
+      <SavedBasketsSheet open={choosingSaved} onClose={() => setChoosingSaved(false)} />
     </>
   );
 }
