@@ -1,9 +1,9 @@
 import { matchesText } from '../search';
 import type { Order, OrderLine } from '../wire/orders';
 
-export interface FoundOrder {
+interface FoundOrder {
   order: Order;
-  /** The lines that matched. None when it was the order's number. */
+  /** The lines that matched, or all of them when it was the order's number. */
   lines: OrderLine[];
 }
 
@@ -20,6 +20,6 @@ export function searchOrders(orders: readonly Order[], query: string): FoundOrde
     return verdict;
   }
   return orders
-    .map((order) => ({ order, lines: order.lines.filter(matches) }))
-    .filter(({ order, lines }) => lines.length > 0 || holds(order.number));
+    .map((order) => ({ order, lines: holds(order.number) ? order.lines : order.lines.filter(matches) }))
+    .filter(({ lines }) => lines.length > 0);
 }

@@ -5,7 +5,13 @@ import type { CardChoice } from '@/domain/wire/payments';
 import { ApiError, failureOf, type ApiFailure } from '@/services/api/errors';
 import { postOrder } from '@/services/api/orders';
 import { charge, retryCharge } from '@/services/api/payments';
-import { selectBasketQuote, selectBasketWaiting, selectPriceChanges } from '../basket';
+import {
+  acceptPrices,
+  selectBasketLine,
+  selectBasketQuote,
+  selectBasketWaiting,
+  selectPriceChanges,
+} from '../basket';
 import { loadOrder, ordersReceived } from '../orders';
 import type { AppThunk } from '../types';
 import { selectChoices, selectPendingPayment } from './selectors';
@@ -32,9 +38,15 @@ const learnFrom =
         if (slot) dispatch(strikeSlot(slot));
         return slot ? undefined : refusal.message;
       }
-      case 'price_changed':
+      case 'price_changed': {
+        // A line added before its product reached the device has no seen price but the one on Review.
+        const firstSeen = refusal.details.lines
+          .filter(({ productId }) => selectBasketLine(getState(), productId)?.seenPricePence === null)
+          .map(({ productId, wasPence }) => ({ productId, nowPence: wasPence }));
+        dispatch(acceptPrices(firstSeen));
         await sync('catalogue');
         return selectPriceChanges(getState()).length > 0 ? undefined : t('checkout.refusal.totalChanged');
+      }
       case 'lines_unavailable':
         await sync('catalogue');
         return selectBasketQuote(getState()).unavailable.length > 0 ? undefined : refusal.message;
