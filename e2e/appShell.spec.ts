@@ -26,14 +26,11 @@ test('the app launches offline, and runs a new release on the launch after it ar
     await shellCached(page);
 
     const index = `${webDir}/index.html`;
-    writeFileSync(
-      index,
-      readFileSync(index, 'utf8').replace('<title>Larder', '<title>Larder, second release'),
-    );
+    writeFileSync(index, readFileSync(index, 'utf8').replace('<body>', '<body data-release="second">'));
     await writeServiceWorker(webDir);
     await expect(async () => {
       await page.reload();
-      await expect(page).toHaveTitle('Larder, second release', { timeout: 3000 });
+      expect(await page.locator('body').getAttribute('data-release')).toBe('second');
     }).toPass();
     await expect(favourite).toBeVisible();
     await page.waitForLoadState('networkidle');

@@ -22,6 +22,14 @@
       #root {
         display: flex;
       }
+      :focus-visible {
+        outline: 2px solid #2563eb;
+        outline-offset: -2px;
+      }
+      /* A white ring inside the blue one shows on coloured headers and buttons too. */
+      button:focus-visible {
+        box-shadow: inset 0 0 0 4px #fff;
+      }
       #announcer {
         position: fixed;
         top: 0;

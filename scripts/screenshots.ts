@@ -15,7 +15,7 @@ const PICTURES = [
     name: 'phone-browse',
     width: 390,
     height: 844,
-    routes: ['/catalogue', '/product/[id]', '/orders', '/saved-baskets'],
+    routes: ['/catalogue', '/product/[id]', '/orders', '/saved-baskets/[id]'],
   },
   { name: 'tablet', width: 1180, height: 820, routes: ['/catalogue'] },
   { name: 'tablet-orders', width: 1180, height: 820, routes: ['/orders'] },

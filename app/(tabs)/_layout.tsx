@@ -1,9 +1,9 @@
 import { Tabs } from 'expo-router/js-tabs';
 import { Platform } from 'react-native';
-import { PaneDock } from '@/components/navigation/PaneDock';
 import { TabBar } from '@/components/navigation/TabBar';
-import { hasBasketPane, TABS } from '@/components/navigation/tabs';
+import { TABS } from '@/components/navigation/tabs';
 import { TabScene } from '@/components/navigation/TabScene';
+import { WideFrame } from '@/components/navigation/WideFrame';
 import { useLayout } from '@/hooks/useLayout';
 
 export default function TabLayout() {
@@ -18,7 +18,7 @@ export default function TabLayout() {
       layout={({ state, children }) => (
         <>
           {children}
-          {wide && hasBasketPane(state.routes[state.index]?.name) && <PaneDock />}
+          {wide && <WideFrame tabName={state.routes[state.index]?.name} />}
         </>
       )}
     >

@@ -6,7 +6,7 @@ import { TabFrameContext } from '@/components/ui/surroundings';
 import { sizes } from '@/constants/theme';
 import { useLayout } from '@/hooks/useLayout';
 import { Scene } from './Scene';
-import { hasBasketPane } from './tabs';
+import { tabNamed } from './tabs';
 
 interface Props {
   name: string;
@@ -17,7 +17,7 @@ interface Props {
 export function TabScene({ name, children }: Props) {
   const { wide } = useLayout();
   const safeArea = useSafeAreaInsets();
-  const pane = wide && hasBasketPane(name);
+  const pane = wide && tabNamed(name).basketPane;
   const insets = wide
     ? { ...safeArea, left: 0, right: pane ? 0 : safeArea.right }
     : { ...safeArea, bottom: 0 };

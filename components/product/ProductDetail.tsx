@@ -20,7 +20,8 @@ interface Props {
 
 export function ProductDetail({ productId }: Props) {
   const dispatch = useAppDispatch();
-  const { wide } = useLayout();
+  const { wide, short, width } = useLayout();
+  const twoColumns = wide || (short && width >= 640);
   const product = useAppSelector((state) => selectProduct(state, productId));
   const favourite = useAppSelector((state) => selectIsFavourite(state, productId));
   const { detail, status, retry } = useProductDetail(productId);
@@ -55,7 +56,7 @@ export function ProductDetail({ productId }: Props) {
       area="catalogue"
       back
       scroll
-      readable={!wide}
+      readable={!twoColumns}
       action={{
         label: t(favourite ? 'product.favourite.remove' : 'product.favourite.add'),
         icon: favourite ? 'heart' : 'heart-outline',
@@ -64,11 +65,11 @@ export function ProductDetail({ productId }: Props) {
       }}
       footer={<ProductPurchase product={product} />}
     >
-      <View style={wide ? styles.columns : styles.stack}>
-        <View style={wide && styles.column}>
+      <View style={twoColumns ? styles.columns : styles.stack}>
+        <View style={twoColumns && styles.column}>
           <ProductSummary product={product} />
         </View>
-        <View style={[styles.stack, wide && styles.column]}>
+        <View style={[styles.stack, twoColumns && styles.column]}>
           <ProductFacts product={product} detail={detail} loading={status === 'loading'} />
           {detail?.nutrients && <NutrientPanel nutrients={detail.nutrients} />}
         </View>

@@ -1,6 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { colors, radius, shadows, spacing, tones } from '@/constants/theme';
 import { t } from '@/constants/translations';
+import { useLayout } from '@/hooks/useLayout';
 import { dismissNotice, type Notice } from '@/services/device/notices';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -9,7 +10,8 @@ import { LinkButton } from './LinkButton';
 import { statusIcons } from './statusIcons';
 
 export function NoticeCard({ title, detail, tone = 'success', actions = [] }: Notice) {
-  const inline = actions.length === 1 && (actions[0]?.label.length ?? 0) < 10;
+  const { height, largeText } = useLayout();
+  const inline = !largeText && actions.length === 1 && (actions[0]?.label.length ?? 0) < 10;
   const links = actions.map(({ label, onPress }) => (
     <LinkButton
       key={label}
@@ -30,9 +32,11 @@ export function NoticeCard({ title, detail, tone = 'success', actions = [] }: No
             {title}
           </AppText>
           {detail ? (
-            <AppText variant="secondary" color={colors.border} numberOfLines={12}>
-              {detail}
-            </AppText>
+            <ScrollView style={{ maxHeight: height / 4 }}>
+              <AppText variant="secondary" color={colors.border}>
+                {detail}
+              </AppText>
+            </ScrollView>
           ) : null}
         </View>
         {inline && links}

@@ -9,6 +9,7 @@ import {
   type TextInputKeyPressEvent,
   type ViewStyle,
 } from 'react-native';
+import { browserTextScale } from '@/constants/browserTextScale';
 import { colors, fonts, radius, sizes } from '@/constants/theme';
 import { t } from '@/constants/translations';
 import { MAX_QUANTITY } from '@/domain/limits';
@@ -34,6 +35,9 @@ interface Props {
   style?: StyleProp<ViewStyle>;
   ref?: Ref<Pick<TextInput, 'focus'>>;
 }
+
+// Three digits must fit between the buttons.
+const MOST_TEXT_SCALE = 1.35;
 
 export function QuantityStepper({
   name,
@@ -124,7 +128,7 @@ export function QuantityStepper({
         autoFocus={autoFocus}
         selectTextOnFocus={Platform.OS !== 'web'}
         maxLength={String(MAX_QUANTITY).length}
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={MOST_TEXT_SCALE}
         style={[styles.field, value === 0 && styles.zero]}
       />
       <Tappable
@@ -160,7 +164,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
     textAlign: 'center',
     fontFamily: fonts.bold,
-    fontSize: 17,
+    fontSize: 17 * Math.min(browserTextScale, MOST_TEXT_SCALE),
     color: colors.textStrong,
   },
   zero: { color: colors.textSecondary },

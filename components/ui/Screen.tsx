@@ -1,7 +1,15 @@
 import { use, useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type RefreshControlProps } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Platform,
+  ScrollView,
+  StyleSheet,
+  View,
+  type RefreshControlProps,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { areas, colors, sizes, spacing, type Area } from '@/constants/theme';
+import { t } from '@/constants/translations';
 import { useLayout } from '@/hooks/useLayout';
 import { SCROLLER_TAB_INDEX } from './keyboardScrolling';
 import { OfflineBar } from './OfflineBar';
@@ -28,13 +36,21 @@ export function Screen({ area, scroll, readable, refreshControl, footer, childre
   const setNoticeFloor = use(NoticeFloorContext);
   const [bodyEnd, setBodyEnd] = useState<number>();
 
+  // A phone on its side has too few rows in view to float anything over them.
+  const docked = short && footer ? floating : null;
+  const afloat = docked ? null : floating;
+
   const bodyInset = footer ? 0 : insets.bottom;
-  const floor = bodyEnd && bodyEnd - bodyInset - (floating ? sizes.floatingClearance - spacing.lg : 0);
+  const floor = bodyEnd && bodyEnd - bodyInset - (afloat ? sizes.floatingClearance - spacing.lg : 0);
   useEffect(() => {
     if (!inView) return;
     setNoticeFloor?.(floor);
     return () => setNoticeFloor?.(undefined);
   }, [inView, floor, setNoticeFloor]);
+
+  useEffect(() => {
+    if (inView && Platform.OS === 'web') document.title = t('common.pageTitle', { title: header.title });
+  }, [inView, header.title]);
 
   const column = readable && styles.readable;
   const sides = { paddingLeft: insets.left, paddingRight: insets.right };
@@ -60,13 +76,16 @@ export function Screen({ area, scroll, readable, refreshControl, footer, childre
         ) : (
           <View style={[styles.fill, column]}>{children}</View>
         )}
-        {floating && inView && (
-          <View style={[styles.floating, { right: spacing.lg + insets.right }]}>{floating}</View>
+        {afloat && inView && (
+          <View style={[styles.floating, { right: spacing.lg + insets.right }]}>{afloat}</View>
         )}
       </View>
       {footer ? (
         <View style={[styles.bar, sides, { paddingBottom: insets.bottom }]}>
-          <View style={[styles.footer, short && styles.shortFooter, column]}>{footer}</View>
+          <View style={[styles.footer, short && styles.shortFooter, column]}>
+            <View style={styles.actions}>{footer}</View>
+            {inView && docked}
+          </View>
         </View>
       ) : null}
     </KeyboardAvoidingView>
@@ -81,6 +100,13 @@ const styles = StyleSheet.create({
   readable: { width: '100%', maxWidth: sizes.readable, alignSelf: 'center' },
   floating: { position: 'absolute', bottom: spacing.md },
   bar: { backgroundColor: colors.card, borderTopWidth: 1, borderTopColor: colors.border },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  actions: { flex: 1, gap: spacing.sm },
+  footer: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
   shortFooter: { paddingVertical: spacing.xs },
 });

@@ -21,7 +21,7 @@ export function ScreenHeader({ title, subtitle, back, action = [] }: ScreenHeade
   const { short, narrow, largeText, tablet } = useLayout();
   const small = short || narrow || largeText || (!tablet && title.length > 16);
   return (
-    <View style={[styles.header, short && styles.short]}>
+    <View style={[styles.header, narrow && styles.narrow, short && styles.short]}>
       {back && (
         <IconButton
           icon="arrow-back"
@@ -45,7 +45,7 @@ export function ScreenHeader({ title, subtitle, back, action = [] }: ScreenHeade
           <AppText
             variant={small ? 'secondary' : 'body'}
             color={colors.onSolid}
-            numberOfLines={1}
+            numberOfLines={short ? 1 : 2}
             style={styles.subtitle}
           >
             {subtitle}
@@ -68,6 +68,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
+  narrow: { minHeight: 64, paddingVertical: spacing.sm },
   short: { minHeight: 56, paddingVertical: spacing.xs },
   back: { marginLeft: -spacing.md, marginRight: -spacing.xs },
   words: { flex: 1 },

@@ -1,5 +1,6 @@
 export const common = {
   appName: 'Larder',
+  pageTitle: '{{title}} · Larder',
   back: 'Back',
   cancel: 'Cancel',
   change: 'Change',
