@@ -8,7 +8,7 @@ export const cardsSyncer: Syncer = {
     const before = getState().cards;
     const items = await getCards(http);
     // A card removed while the list was on its way must not come back.
-    if (getState().cards !== before) return;
+    if (getState().cards.items !== before.items) return;
     if (!before.loaded || !sameJson(items, before.items)) dispatch(cardsReceived(items));
   },
 };
