@@ -1,11 +1,9 @@
 import type { ExpoConfig } from 'expo/config';
 import { withGradleProperties } from 'expo/config-plugins.js';
 
-const {
-  LARDER_APP_ID: appId = 'com.example.larder',
-  LARDER_ANDROID_MAPS_KEY: androidGoogleMapsApiKey,
-  LARDER_PASSKEY_DOMAIN: passkeyDomain,
-} = process.env;
+const appId = process.env.LARDER_APP_ID ?? 'com.example.larder';
+const androidGoogleMapsApiKey = process.env.LARDER_ANDROID_MAPS_KEY;
+const passkeyDomain = process.env.LARDER_PASSKEY_DOMAIN;
 
 const BRAND_GREEN = '#047857';
 

@@ -70,7 +70,9 @@ export function ProductTile({ productId, width, highlight, style }: Props) {
         </View>
         {onOffer && <Pill label={t('product.offer')} tone="warning" style={styles.offer} />}
       </Tappable>
-      <View style={[styles.buy, sideways && styles.low, stacked ? styles.stacked : styles.inline]}>
+      <View
+        style={[styles.buy, (sideways || compact) && styles.low, stacked ? styles.stacked : styles.inline]}
+      >
         <View style={styles.price}>
           <ProductPrice
             productId={productId}
@@ -107,7 +109,7 @@ const styles = StyleSheet.create({
   offer: { position: 'absolute', top: spacing.xs, left: spacing.xs },
   // As tall with a plus as with a stepper, so that adding never moves the grid.
   buy: { minHeight: sizes.target + 24, gap: 2 },
-  low: { minHeight: sizes.target },
+  low: { minHeight: sizes.target, marginTop: spacing.xs },
   centred: { alignSelf: 'center' },
   inline: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   stacked: { justifyContent: 'space-between' },

@@ -3,6 +3,7 @@ import { AxiosError } from 'axios';
 import { Dimensions } from 'react-native';
 import { Provider } from 'react-redux';
 import { NoticeLayer } from '@/components/ui/NoticeLayer';
+import { SERVER_TIME_HEADER } from '@/domain/wire/auth';
 import { dismissNotice } from '@/services/device/notices';
 import { createStore } from '@/store/createStore';
 
@@ -28,7 +29,7 @@ export async function renderScreen(
   async function adapter(config) {
     const reply = await server(config);
     if (!reply) throw new AxiosError('Network Error', 'ERR_NETWORK', config);
-    const response = { status: 200, headers: {}, config, ...reply };
+    const response = { status: 200, headers: { [SERVER_TIME_HEADER]: String(Date.now()) }, config, ...reply };
     if (config.validateStatus(response.status)) return response;
     throw new AxiosError('Request failed', 'ERR_BAD_RESPONSE', config, undefined, response);
   }
