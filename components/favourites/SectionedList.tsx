@@ -16,6 +16,8 @@ interface Props<Row> {
   ref?: Ref<FlashListRef<SectionItem<Row>>>;
 }
 
+// Drawing rows is nearly all the cost of opening the list, and "next" needs only one in hand.
+const ONE_ROW = 80;
 // Rows that swap places or are filtered must not drag the scroll position with them.
 const KEEP_OFFSET = { disabled: true };
 
@@ -49,6 +51,7 @@ export function SectionedList<Row>({ items, renderRow, hint, ref }: Props<Row>) 
           </AppText>
         ) : null
       }
+      drawDistance={ONE_ROW}
       maintainVisibleContentPosition={KEEP_OFFSET}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={floating ? styles.clearOfBasket : styles.content}

@@ -1,4 +1,4 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { unavailableReason } from '@/domain/availability';
 import { storageGroup } from '@/domain/storage';
 import type { ProductRow } from '@/domain/wire/catalogue';
@@ -19,17 +19,26 @@ export interface SheetLine extends ProductQuantity {
 
 const isOrderable = (product: ProductRow | undefined) => product !== undefined && !unavailableReason(product);
 
+// A line stays the same object while it says the same, so that one edit redraws one row.
+const favouriteLine = weakMapMemoize((product: ProductRow | undefined, productId: string, qty: number) => {
+  const { name = '', sku = '', packSize = '', storage = '' } = product ?? {};
+  return {
+    productId,
+    qty,
+    orderable: isOrderable(product),
+    name,
+    sku,
+    packSize,
+    group: storageGroup(storage),
+  };
+});
+export type FavouriteLine = ReturnType<typeof favouriteLine>;
+
 export const selectFavouriteLines = createSelector(
   [selectFavourites, selectProductLookup],
   (favourites, productOf) =>
-    favourites.map(({ productId, defaultQty }) => {
-      const product = productOf(productId);
-      const { name = '', sku = '', packSize = '', storage = '' } = product ?? {};
-      const orderable = isOrderable(product);
-      return { productId, qty: defaultQty, orderable, name, sku, packSize, group: storageGroup(storage) };
-    }),
+    favourites.map(({ productId, defaultQty }) => favouriteLine(productOf(productId), productId, defaultQty)),
 );
-export type FavouriteLine = ReturnType<typeof selectFavouriteLines>[number];
 
 export const selectUsualLines = createSelector(
   [selectUsualOrder, selectProductLookup],
