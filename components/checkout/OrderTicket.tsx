@@ -20,9 +20,7 @@ export function OrderTicket({ order }: Props) {
         </AppText>
       </View>
       <View accessible>
-        <AppText variant="secondary" align="right">
-          {t('checkout.confirmation.total')}
-        </AppText>
+        <AppText variant="secondary">{t('checkout.confirmation.total')}</AppText>
         <AppText variant="heading" color={colors.price}>
           {formatPence(order.totalPence)}
         </AppText>

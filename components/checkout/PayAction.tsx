@@ -1,11 +1,10 @@
 import { Button } from '@/components/ui/Button';
 import { t } from '@/constants/translations';
 import type { Plan } from '@/domain/checkout/plan';
-import { formatPence } from '@/domain/money';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { acceptPrices, removeFromBasket, selectBasketQuote, selectPriceChanges } from '@/store/basket';
 import { payForBasket, selectPaying } from '@/store/checkout';
-import { selectOffline } from '@/store/connection';
+import { PayButton } from './PayButton';
 
 interface Props {
   plan: Plan;
@@ -17,7 +16,6 @@ export function PayAction({ plan }: Props) {
   const quote = useAppSelector((state) => selectBasketQuote(state, plan.fulfilment));
   const pricesChanged = useAppSelector(selectPriceChanges).length > 0;
   const paying = useAppSelector(selectPaying);
-  const offline = useAppSelector(selectOffline);
   const { slot, card } = plan;
 
   if (!paying && quote.unavailable.length > 0) {
@@ -42,13 +40,10 @@ export function PayAction({ plan }: Props) {
   }
   if (!card) return null;
   return (
-    <Button
-      key="pay"
-      icon="lock-closed"
-      title={t('checkout.review.pay', { ...card, amount: formatPence(quote.totals.totalPence) })}
-      loading={paying}
-      disabled={!paying && (offline || !slot)}
-      onPress={() => slot && dispatch(payForBasket({ slot, addressId: plan.address?.id, quote, card }))}
+    <PayButton
+      totalPence={quote.totals.totalPence}
+      card={card}
+      onPay={slot && (() => dispatch(payForBasket({ slot, addressId: plan.address?.id, quote, card })))}
     />
   );
 }

@@ -6,11 +6,9 @@ import { CancelOrderButton } from '@/components/orders/CancelOrderButton';
 import { describeCard } from '@/components/orders/describe';
 import { HoldCountdown } from '@/components/orders/HoldCountdown';
 import { Banner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { t } from '@/constants/translations';
 import { chooseCard, type CardSelection } from '@/domain/checkout/cardChoice';
-import { formatPence } from '@/domain/money';
 import type { Order } from '@/domain/wire/orders';
 import { useCardEntry } from '@/hooks/useCardEntry';
 import { useNow } from '@/hooks/useNow';
@@ -24,9 +22,9 @@ import {
   selectPaying,
   selectRefusal,
 } from '@/store/checkout';
-import { selectOffline } from '@/store/connection';
 import { OrderTicket } from './OrderTicket';
 import { Outcome } from './Outcome';
+import { PayButton } from './PayButton';
 import { SendingBanner } from './SendingBanner';
 
 interface Props {
@@ -40,7 +38,6 @@ export function RetryPayment({ order }: Props) {
   const selection = useAppSelector(selectChoices).card;
   const card = chooseCard(selection, useAppSelector(selectCards), now);
   const paying = useAppSelector(selectPaying);
-  const offline = useAppSelector(selectOffline);
   const refusal = useAppSelector(selectRefusal);
   const basketDiffers = useAppSelector((state) => selectBasketDiffers(state, order));
   const entry = useCardEntry();
@@ -49,15 +46,11 @@ export function RetryPayment({ order }: Props) {
   const select = (next: CardSelection) => dispatch(choicesMade({ card: next }));
 
   const action = card ? (
-    <Button
-      icon="lock-closed"
-      title={t(failed ? 'checkout.payment.retry' : 'checkout.review.pay', {
-        ...card,
-        amount: formatPence(order.totalPence),
-      })}
-      loading={paying}
-      disabled={offline && !paying}
-      onPress={() => dispatch(payForOrder(order, card))}
+    <PayButton
+      totalPence={order.totalPence}
+      card={card}
+      retry={failed}
+      onPay={() => dispatch(payForOrder(order, card))}
     />
   ) : (
     <EnterCardButton title={t(failed ? 'checkout.payment.retryNew' : 'checkout.card.enter')} entry={entry} />

@@ -31,7 +31,7 @@ export function StepTrail({ current, furthest, onOpen }: Props) {
             onPress={() => onOpen(step)}
             style={styles.step}
           >
-            <View style={[styles.disc, done && styles.done, here && styles.here]}>
+            <View style={[styles.disc, largeText && styles.large, done && styles.done, here && styles.here]}>
               {done ? (
                 <Icon name="checkmark" size={18} color={tones.success.text} />
               ) : (
@@ -56,14 +56,14 @@ const styles = StyleSheet.create({
   trail: { flexDirection: 'row' },
   step: { flex: 1, alignItems: 'center', gap: spacing.xs },
   disc: {
-    minWidth: 32,
-    minHeight: 32,
-    aspectRatio: 1,
+    width: 32,
+    height: 32,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.round,
     backgroundColor: colors.border,
   },
+  large: { width: 48, height: 48 },
   done: { backgroundColor: tones.success.tint },
   here: { backgroundColor: tones.orders.solid },
 });

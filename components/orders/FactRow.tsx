@@ -16,11 +16,11 @@ interface Props {
 
 /** Where, when or how an order is paid for. */
 export function FactRow({ icon, title, detail, children }: Props) {
-  const { largeText } = useLayout();
+  const { largeText, narrow } = useLayout();
   return (
     <View style={largeText ? styles.stacked : styles.row}>
       <View style={styles.fact}>
-        {!largeText && <IconBadge icon={icon} tone="orders" />}
+        {!largeText && !narrow && <IconBadge icon={icon} tone="orders" />}
         <RowWords title={title} detail={detail} />
       </View>
       {children}

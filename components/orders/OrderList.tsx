@@ -28,7 +28,6 @@ export function OrderList({ selectedId, onOpen }: Props) {
     <>
       <View style={styles.top}>
         <SearchField placeholder={t('orders.search')} value={typed} onChangeText={setTyped} />
-        <UnpaidOrderBanner />
       </View>
       <FlashList
         data={orders}
@@ -43,6 +42,7 @@ export function OrderList({ selectedId, onOpen }: Props) {
         refreshing={busy}
         onRefresh={() => run(() => dispatch(syncNow('orders')))}
         onEndReached={() => !moreFailed && loadMore()}
+        ListHeaderComponent={<UnpaidOrderBanner style={styles.banner} />}
         ListEmptyComponent={
           loadingMore ? null : (
             <EmptyState
@@ -68,6 +68,7 @@ export function OrderList({ selectedId, onOpen }: Props) {
 }
 
 const styles = StyleSheet.create({
-  top: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.sm },
+  top: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.sm },
+  banner: { marginBottom: spacing.md },
   list: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: sizes.floatingClearance },
 });

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { SplitView } from '@/components/ui/SplitView';
@@ -19,6 +19,9 @@ export function Orders() {
   const [openedId, setOpenedId] = useState<string>();
   const shownId = openedId ?? newestId;
 
+  // The list paints, and answers a tap, before the detail beside it is drawn.
+  const detailId = useDeferredValue(shownId, '');
+
   function open(orderId: string) {
     setOpenedId(orderId);
     if (!wide) router.push(`/order/${orderId}`);
@@ -33,7 +36,7 @@ export function Orders() {
       readable={!wide}
     >
       {shownId ? (
-        <SplitView aside={<OrderDetail key={shownId} orderId={shownId} beside />}>
+        <SplitView aside={detailId ? <OrderDetail key={detailId} orderId={detailId} beside /> : null}>
           <OrderList selectedId={wide ? shownId : undefined} onOpen={open} />
         </SplitView>
       ) : status === 'ready' ? (

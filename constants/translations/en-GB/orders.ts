@@ -1,7 +1,7 @@
 export const orders = {
   title: 'Orders',
   subtitle: 'Reorder in one tap',
-  search: 'Search by product or order number',
+  search: 'Search product or order no.',
   number: 'Order {{number}}',
   status: {
     placed: 'Awaiting payment',
