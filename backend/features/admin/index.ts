@@ -1,6 +1,31 @@
 import type { Feature } from '../../context';
+import { branchRoutes } from './branchRoutes';
+import { categoryRoutes } from './categoryRoutes';
+import { pictureRoutes, pictureUploadRoutes } from './pictureRoutes';
+import { clearAbandonedImports, priceListRoutes } from './priceListRoutes';
+import { productRoutes } from './productRoutes';
+import { promotionRoutes } from './promotionRoutes';
+import { recordRoutes } from './recordRoutes';
+import { slotRoutes } from './slotRoutes';
 
 export { guardOperator } from './guard';
 export { createOperatorKey, revokeOperatorKey } from './keys';
 
-export const adminFeature: Feature = {};
+const OPERATOR_ROUTES = [
+  productRoutes,
+  pictureUploadRoutes,
+  categoryRoutes,
+  promotionRoutes,
+  branchRoutes,
+  slotRoutes,
+  priceListRoutes,
+  recordRoutes,
+];
+
+export const adminFeature: Feature = {
+  publicRoutes: pictureRoutes,
+  operatorRoutes(api, context) {
+    for (const mount of OPERATOR_ROUTES) mount(api, context);
+  },
+  jobs: [clearAbandonedImports],
+};
