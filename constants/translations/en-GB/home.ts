@@ -37,8 +37,8 @@ export const home = {
   },
   promotions: {
     title: 'Promotions',
-    count_one: '{{count}} offer · prices exclude VAT',
-    count_other: '{{count}} offers · prices exclude VAT',
+    count_one: '{{count}} offer · excl. VAT',
+    count_other: '{{count}} offers · excl. VAT',
     all: 'All promotions',
     previous: 'Previous promotion',
     next: 'Next promotion',
