@@ -10,7 +10,7 @@ const FIELDS: [ListedField, string, string, string][] = [
   ['name', 'name', 'text', 'null'],
   ['packSize', 'pack_size', 'text', `''`],
   ['unitPricePence', 'unit_price_pence', 'int', 'null'],
-  ['vatRate', 'vat_rate', 'float8', '$3::float8'],
+  ['vatRate', 'vat_rate', 'float8', '$3'],
   ['stockState', 'stock_state', 'text', `'in_stock'`],
   ['storage', 'storage', 'text', `''`],
   ['gtin', 'gtin', 'text', 'null'],
@@ -37,7 +37,7 @@ export const makePlan = statement(
   'import_plan',
   `create temporary table planned on commit drop as
    select r."row" as line, r.sku, p.id, p.unit_price_pence as was_pence, c.category_id,
-     ${forFields(([field, column, , fallback]) => `case when listed ? '${field}' then r."${field}" else coalesce(p.${column}, case when p.id is null then ${fallback} end) end as ${column}`)},
+     ${forFields(([field, column, type, fallback]) => `case when listed ? '${field}' then r."${field}" else coalesce(p.${column}, case when p.id is null then ${fallback}::${type} end) end as ${column}`)},
      array_remove(array[
        case when c.category_id <> p.category_id then 'category' end,
        ${forFields(([field, column]) => `case when p.id is not null and listed ? '${field}' and r."${field}" is distinct from p.${column} then '${field}' end`)}
