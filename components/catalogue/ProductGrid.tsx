@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ProductTile } from '@/components/product/ProductTile';
 import { sizes, spacing } from '@/constants/theme';
@@ -16,16 +16,12 @@ interface Props {
 
 const NO_ANCHORING = { disabled: true };
 
-interface Row {
-  ids: string[];
-  query: string;
-}
+type Row = { id: string; query: string }[];
 
-const inRows = (products: { id: string }[], columns: number, query: string): Row[] =>
-  Array.from({ length: Math.ceil(products.length / columns) }, (_, row) => ({
-    ids: products.slice(row * columns, (row + 1) * columns).map(({ id }) => id),
-    query,
-  }));
+const inRows = (tiles: Row, columns: number) =>
+  Array.from({ length: Math.ceil(tiles.length / columns) }, (_, row) =>
+    tiles.slice(row * columns, (row + 1) * columns),
+  );
 
 /** The list's items are whole rows: its own columns need a second layout pass to level their heights. */
 export function ProductGrid({ products, query, searchKey, onEndReached }: Props) {
@@ -33,10 +29,8 @@ export function ProductGrid({ products, query, searchKey, onEndReached }: Props)
   const [width, setWidth] = useState(0);
   const list = useRef<FlashListRef<Row>>(null);
   const firstInView = useRef(0);
-  const rows = useMemo(() => inRows(products, columns, query), [products, columns, query]);
-  // Rows left over from another number of columns would not fit, and would be scrolled by the wrong count.
-  const turning = useDeferredValue(columns) !== columns;
-  const shown = useTopFirst(rows, turning ? rows.length : 1);
+  const tiles = useMemo(() => products.map(({ id }) => ({ id, query })), [products, query]);
+  const rows = inRows(useTopFirst(tiles, columns), columns);
   const tileWidth = Math.floor((width - 2 * spacing.lg - (columns - 1) * spacing.md) / columns);
 
   useEffect(() => {
@@ -58,11 +52,11 @@ export function ProductGrid({ products, query, searchKey, onEndReached }: Props)
       {width > 0 && (
         <FlashList
           ref={list}
-          data={shown}
+          data={rows}
           renderItem={({ item }) => (
             <View style={styles.row}>
-              {item.ids.map((id, column) => (
-                <ProductTile key={column} productId={id} width={tileWidth} highlight={item.query} />
+              {item.map((tile, column) => (
+                <ProductTile key={column} productId={tile.id} width={tileWidth} highlight={tile.query} />
               ))}
             </View>
           )}

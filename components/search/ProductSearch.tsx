@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, View, type TextInput } from 'react-native';
+import { Platform, StyleSheet, View, type TextInput } from 'react-native';
 import { BasketStepper } from '@/components/basket/BasketStepper';
 import { NothingFound } from '@/components/catalogue/NothingFound';
 import { PartialRangeBanner } from '@/components/catalogue/PartialRangeBanner';
@@ -24,6 +24,7 @@ interface Props {
   renderTrailing?: (productId: string) => ReactNode;
 }
 
+const IN_BROWSER = Platform.OS === 'web';
 const ABOVE_KEYBOARD = 5;
 const NO_ANCHORING = { disabled: true };
 const addToBasket = (productId: string) => <BasketStepper productId={productId} />;
@@ -49,6 +50,11 @@ export function ProductSearch({ renderTrailing = addToBasket }: Props) {
   }, [query, products, ownIds, productOf]);
   const results = useTopFirst(matches, ABOVE_KEYBOARD);
 
+  // A browser's field moves its caret to the start in a mount effect, so it must take no typing before then.
+  useEffect(() => {
+    if (IN_BROWSER) field.current?.focus();
+  }, []);
+
   useEffect(() => {
     text.current = typed;
     list.current?.scrollToOffset({ offset: 0, animated: false });
@@ -58,7 +64,7 @@ export function ProductSearch({ renderTrailing = addToBasket }: Props) {
     <View style={styles.search}>
       <SearchField
         ref={field}
-        autoFocus
+        autoFocus={!IN_BROWSER}
         value={typed}
         onChangeText={setTyped}
         placeholder={t('catalogue.searchPlaceholder')}
