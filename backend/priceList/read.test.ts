@@ -20,7 +20,7 @@ const CLEAN = [
 describe('files as people save them', () => {
   it('gives the same products for any encoding, delimiter, title, spacing and heading', async () => {
     const saved = fc.record({
-      encoding: fc.constantFrom('utf8', 'win1252', 'utf16le', 'utf16be'),
+      encoding: fc.constantFrom('utf8', 'win1252', 'utf16le'),
       addBOM: fc.boolean(),
       delimiter: fc.constantFrom(',', ';', '\t', '|'),
       newline: fc.constantFrom('\n', '\r\n', '\r'),

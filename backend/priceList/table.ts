@@ -5,7 +5,7 @@ import { MAX_IMPORT_ROWS } from '@/domain/wire/adminPriceList';
 import { PriceListError, quoted } from './errors';
 import { HEADER_SEARCH_ROWS, headerIndex, type HeadingMap } from './header';
 
-const ENCODINGS = ['utf-8', 'utf-16', 'utf-16-le', 'utf-16-be', 'cp1252'];
+const ENCODINGS = ['utf-8', 'utf-16', 'utf-16-le', 'cp1252'];
 const DELIMITERS = [',', ';', '\t', '|'];
 const TOP_CHARACTERS = 50_000;
 
