@@ -27,7 +27,7 @@ export function BranchFinder({ mapBeside }: Props) {
   const byName = useAppSelector(selectBranches);
   const ownId = useAppSelector((state) => selectCustomer(state)?.defaultBranchId);
   const { origin, source, searchFrom, returnToDevice } = useBranchOrigin();
-  const { height } = useLayout();
+  const { height, narrow, largeText } = useLayout();
   const now = useNow();
   const [view, setView] = useState<'list' | 'map'>('list');
   if (byName.length === 0) return <NoBranches />;
@@ -60,7 +60,7 @@ export function BranchFinder({ mapBeside }: Props) {
                 icon="locate"
                 color={tones.branches.text}
                 onPress={() => void returnToDevice().then(explainNoLocation)}
-                style={!mapBeside && styles.last}
+                style={!(mapBeside || narrow || largeText) && styles.last}
               />
             )}
           </View>

@@ -5,6 +5,7 @@ import { colors, spacing } from '@/constants/theme';
 import { t } from '@/constants/translations';
 import { londonDay, londonTimeOfDay } from '@/domain/londonTime';
 import { hoursOn, openingStatus, type Timetable } from '@/domain/openingHours';
+import { useLayout } from '@/hooks/useLayout';
 import { describeHours, describeNextOpening } from './wording';
 
 interface Props {
@@ -14,6 +15,7 @@ interface Props {
 }
 
 export function TodayHours({ label, timetable, now }: Props) {
+  const { largeText } = useLayout();
   const status = openingStatus(timetable, now);
   const today = hoursOn(timetable, londonDay(now));
   const time = londonTimeOfDay(now);
@@ -23,7 +25,7 @@ export function TodayHours({ label, timetable, now }: Props) {
       ? t('branches.until', { time: londonTimeOfDay(status.changesAt) })
       : describeNextOpening(status, now);
   return (
-    <View accessible style={styles.hours}>
+    <View accessible style={[styles.hours, largeText && styles.stacked]}>
       <View style={styles.heading}>
         <AppText variant="secondary" weight="semibold" color={colors.text}>
           {label}
@@ -45,5 +47,6 @@ export function TodayHours({ label, timetable, now }: Props) {
 
 const styles = StyleSheet.create({
   hours: { flexGrow: 1, flexBasis: 150, gap: 2 },
+  stacked: { flexBasis: '100%' },
   heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
 });
