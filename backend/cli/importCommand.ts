@@ -78,11 +78,16 @@ export async function runImport(file: string, options: Options): Promise<void> {
     const path = `/imports/${randomUUID()}`;
     let sent = 0;
     let position = 0;
-    for (const batch of batches(list.rows)) {
-      await call('PUT', `${path}/batches/${position++}`, `{"rows":[${batch.join()}]}`);
-      sent += batch.length;
-      progress.show('Sent', `${sent.toLocaleString('en-GB')} of ${counted(list.rows.length, 'row')}`);
+    const unsent = batches(list.rows);
+    async function sendBatches() {
+      for (const batch of unsent) {
+        await call('PUT', `${path}/batches/${position++}`, `{"rows":[${batch.join()}]}`);
+        sent += batch.length;
+        progress.show('Sent', `${sent.toLocaleString('en-GB')} of ${counted(list.rows.length, 'row')}`);
+      }
     }
+    // Two at a time keep the server and its database both busy, and leave room for customers.
+    await Promise.all([sendBatches(), sendBatches()]);
     // A file that is already refused is still checked, so that one run reports everything to put right.
     const checkOnly = dryRun || (list.problems.length > 0 && !skipInvalid);
     progress.show(checkOnly ? 'Checking' : 'Applying');

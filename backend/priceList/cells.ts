@@ -49,7 +49,8 @@ const checkDigitHolds = (digits: string) =>
   0;
 
 export function readBarcode(text: string): string | Unreadable {
-  const digits = text.replace(/^'|[\s-]/g, '');
+  // A column formatted as numbers gains thousands separators or ".00", but keeps every digit.
+  const digits = SCIENTIFIC.test(text) ? text : text.replace(/^'|\.00?$|[\s-]|[,.](?=\d{3})/g, '');
   if (/^\d+0{6}$/.test(digits) && !checkDigitHolds(digits)) {
     return new Unreadable(`${quoted(text)} has been rounded ${REMEDY}`);
   }

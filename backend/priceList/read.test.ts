@@ -58,6 +58,13 @@ describe('files as people save them', () => {
     expect(products(list)).toEqual([{ sku: '0017', unitPricePence: 1299 }]);
   });
 
+  it('undoes number formats on barcodes, and line breaks and capitals in labels', async () => {
+    const list = await read('sku;name;storage;ean\nA;"Peas,\n garden";FROZEN;5,060,123,456,789.00');
+    expect(products(list)).toEqual([
+      { sku: 'A', name: 'Peas, garden', storage: 'Frozen', gtin: '5060123456789' },
+    ]);
+  });
+
   it('keeps empty cells in place between tabs', async () => {
     const list = await read('sku\tgtin\tprice\nA\t\t2.00');
     expect(products(list)).toEqual([{ sku: 'A', gtin: null, unitPricePence: 200 }]);

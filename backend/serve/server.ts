@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { createSmtpMailer } from '../adapters/mailer';
 import { createProcessor } from '../adapters/processor';
-import { createApp } from '../app';
+import { createApp } from '@/backend/app';
 import type { Settings } from '../context';
 import { WEB_DIR } from '../paths';
 import { connect } from './connect';

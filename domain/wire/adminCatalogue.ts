@@ -8,7 +8,15 @@ export const MAX_PICTURES = 10;
 // One spelling of accents and line breaks, so that the same words from another program are not a change.
 const canonical = (text: z.ZodString) => text.overwrite((typed) => typed.normalize().replace(/\r\n?/g, '\n'));
 
-const categoryNameSchema = canonical(requiredText('category name', 80)).regex(
+const oneLine = (text: z.ZodString) => canonical(text).overwrite((typed) => typed.replace(/\s+/g, ' '));
+
+// Order sheets are grouped by storage, so "FROZEN" and "Frozen" must be one.
+const STORAGE_KINDS = ['Ambient', 'Chilled', 'Frozen'];
+const storageSchema = oneLine(optionalText('storage', 200)).overwrite(
+  (typed) => STORAGE_KINDS.find((kind) => kind.toLowerCase() === typed.toLowerCase()) ?? typed,
+);
+
+const categoryNameSchema = oneLine(requiredText('category name', 80)).regex(
   /^[^>]*$/,
   'A category name cannot contain >',
 );
@@ -30,12 +38,12 @@ const allergenSchema = requiredText('allergen', 60).regex(/^[^,;|]*$/, 'Give one
 
 export const productFieldsSchema = z.object({
   sku: requiredText('SKU', 64),
-  name: canonical(requiredText('name', 200)),
-  packSize: canonical(optionalText('pack size', 80)),
+  name: oneLine(requiredText('name', 200)),
+  packSize: oneLine(optionalText('pack size', 80)),
   unitPricePence: priceSchema.describe('Before VAT'),
   vatRate: z.literal(VAT_RATES),
   stockState: z.enum(STOCK_STATES),
-  storage: canonical(optionalText('storage', 200)),
+  storage: storageSchema,
   gtin: z
     .string()
     .regex(/^\d{8,14}$/, 'A barcode has 8 to 14 digits')
