@@ -62,7 +62,10 @@ export type Order = z.infer<typeof orderSchema>;
 
 export const orderQuerySchema = z.object({
   limit: z.coerce.number().int().min(1).max(50).default(20),
-  cursor: z.string().max(100).optional(),
+  cursor: z
+    .string()
+    .regex(/^\d{1,13}-\d{1,10}$/, 'Use the nextCursor of the page before')
+    .optional(),
   q: optionalText('search', 100).optional().describe('Part of an order number, a product name or a SKU'),
   detail: z.enum(['summary', 'full']).default('summary'),
 });

@@ -50,7 +50,6 @@ export const paymentAttempts = pgTable(
     requestHash: text(),
     /** The processor's id of the set-up or saved card. */
     source: text(),
-    save: boolean().notNull(),
     card: jsonb().$type<CardFace>(),
     actionUrl: text(),
     failureCode: text(),
