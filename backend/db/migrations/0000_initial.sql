@@ -286,7 +286,6 @@ CREATE TABLE "payment_attempts" (
 	"idempotency_key" uuid,
 	"request_hash" text,
 	"source" text,
-	"save" boolean NOT NULL,
 	"card" jsonb,
 	"action_url" text,
 	"failure_code" text,
