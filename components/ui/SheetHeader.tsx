@@ -12,12 +12,14 @@ export interface SheetHeading {
 }
 
 /** The library builds the drag handle itself and passes it none of our props. */
-export const SheetHeadingContext = createContext<SheetHeading | null>(null);
+export const SheetHeadingContext = createContext<
+  (SheetHeading & { onHeight: (height: number) => void }) | null
+>(null);
 
 export function SheetHeader() {
   const heading = use(SheetHeadingContext);
   return (
-    <View style={styles.header}>
+    <View style={styles.header} onLayout={({ nativeEvent }) => heading?.onHeight(nativeEvent.layout.height)}>
       <View style={styles.grip} />
       <View style={styles.row}>
         <View style={styles.words}>

@@ -20,10 +20,10 @@ const MOTION = { duration: 180 };
 export function SheetPanel({ title, subtitle, onClose, fill, footer, children }: SheetPanelProps) {
   const sheet = useRef<BottomSheet>(null);
   const insets = useSafeAreaInsets();
-  const { height, short, largeText } = useLayout();
+  const { height, short } = useLayout();
   const [room, setRoom] = useState(height);
-  const headroom = (largeText ? 150 : short ? 84 : 120) + (subtitle ? 20 : 0);
-  const tallest = room - insets.top - headroom;
+  const [headerHeight, setHeaderHeight] = useState(64);
+  const tallest = room - insets.top - headerHeight - (short ? spacing.sm : sizes.target);
 
   function closeAfterDrag() {
     onClose();
@@ -33,7 +33,7 @@ export function SheetPanel({ title, subtitle, onClose, fill, footer, children }:
 
   return (
     <View style={styles.column} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}>
-      <SheetHeadingContext value={{ title, subtitle, onClose }}>
+      <SheetHeadingContext value={{ title, subtitle, onClose, onHeight: setHeaderHeight }}>
         <BottomSheet
           ref={sheet}
           accessible={false}
