@@ -8,6 +8,8 @@ interface Stop {
   id: string;
   /** Its place in the list's data. */
   index: number;
+  /** It has a button in place of a quantity. Tab stops there, and "next" keeps the number pad going. */
+  tabOnly: boolean;
 }
 
 interface Focusable {
@@ -22,20 +24,19 @@ function createWalk(list: RefObject<List | null>, after: RefObject<Focusable | n
   let stops: readonly Stop[] = [];
   let awaited: string | undefined;
 
-  function step(from: string, by: 1 | -1): boolean {
-    const stop = stops[stops.findIndex(({ id }) => id === from) + by];
-    if (!stop) return false;
+  function goTo(stop: Stop) {
     const field = fields.get(stop.id);
     awaited = field ? undefined : stop.id;
     field?.focus();
     const top = list.current?.getLayout(stop.index)?.y ?? 0;
     const offset = Math.max(0, top - (list.current?.getWindowSize().height ?? 0) * RESTING_PLACE);
     list.current?.scrollToOffset({ offset, animated: false });
-    return true;
   }
 
-  function next(from: string) {
-    if (step(from, 1)) return;
+  const placeOf = (from: string) => stops.findIndex(({ id }) => id === from);
+
+  function advance(stop: Stop | undefined) {
+    if (stop) return goTo(stop);
     Keyboard.dismiss();
     after.current?.focus();
   }
@@ -53,12 +54,14 @@ function createWalk(list: RefObject<List | null>, after: RefObject<Focusable | n
       }
       return () => void fields.delete(id);
     },
-    next,
+    next: (from: string) => advance(stops.slice(placeOf(from) + 1).find(({ tabOnly }) => !tabOnly)),
     onKeyPress(from: string, event: TextInputKeyPressEvent) {
       if (event.nativeEvent.key !== 'Tab') return;
       const backwards = 'shiftKey' in event.nativeEvent && event.nativeEvent.shiftKey;
-      if (!backwards) next(from);
-      if (!backwards || step(from, -1)) event.preventDefault();
+      const stop = stops[placeOf(from) + (backwards ? -1 : 1)];
+      if (backwards && !stop) return;
+      event.preventDefault();
+      advance(stop);
     },
   };
 }

@@ -32,7 +32,7 @@ export function OrderSheet({ sheet, sections, hint, query, onRemove, submitButto
   const [replacing, setReplacing] = useState<SheetLine>();
   const items = sectionItems(sections);
   const stops = items.flatMap((item, index) =>
-    item.kind === 'row' && item.row.orderable ? { id: item.key, index } : [],
+    item.kind === 'row' ? { id: item.key, index, tabOnly: !item.row.orderable } : [],
   );
   const walk = useQuantityWalk(list, stops, submitButton);
 

@@ -1,5 +1,5 @@
 import { useEffect, useRef } from 'react';
-import { StyleSheet, View, type TextInput } from 'react-native';
+import { Platform, StyleSheet, View, type TextInput, type TextInputKeyPressEvent } from 'react-native';
 import { describeOfferEnd } from '@/components/product/describeOfferEnd';
 import { ProductRow } from '@/components/product/ProductRow';
 import { IconButton } from '@/components/ui/IconButton';
@@ -31,13 +31,17 @@ export function OrderSheetRow({ sheet, line, query, now, walk, onRemove, onSeeAl
   const dispatch = useAppDispatch();
   const { tablet } = useLayout();
   const field = useRef<Pick<TextInput, 'focus'>>(null);
+  const link = useRef<View>(null);
   const name = useAppSelector((state) => selectProduct(state, productId)?.name) ?? '';
   const qty = useAppSelector((state) => selectSheetQuantity(state, sheet, productId)) ?? line.qty;
   const lastQty = useAppSelector((state) => selectLastQuantity(state, productId));
   const offerEndsAt = useAppSelector((state) => selectPrice(state, productId)?.endsAt);
   const inBasket = useAppSelector((state) => selectBasketQuantity(state, productId));
 
-  useEffect(() => walk.attach(productId, { focus: () => field.current?.focus() }), [walk, productId]);
+  useEffect(
+    () => walk.attach(productId, { focus: () => (field.current ?? link.current)?.focus() }),
+    [walk, productId],
+  );
 
   const history = lastQty && t('favourites.sheet.lastTime', { qty: lastQty });
   const note = [
@@ -45,6 +49,7 @@ export function OrderSheetRow({ sheet, line, query, now, walk, onRemove, onSeeAl
     inBasket && t('favourites.sheet.inBasket', { qty: inBasket }),
     orderable && offerEndsAt && describeOfferEnd(offerEndsAt, now),
   ];
+  const onKeyPress = (event: TextInputKeyPressEvent) => walk.onKeyPress(productId, event);
   const control = orderable ? (
     <QuantityStepper
       ref={field}
@@ -53,10 +58,12 @@ export function OrderSheetRow({ sheet, line, query, now, walk, onRemove, onSeeAl
       value={qty}
       onChange={(value) => dispatch(setSheetQuantity(sheet, [productId], value))}
       onNext={() => walk.next(productId)}
-      onKeyPress={(event) => walk.onKeyPress(productId, event)}
+      onKeyPress={onKeyPress}
     />
   ) : (
     <LinkButton
+      ref={link}
+      {...Platform.select({ web: { onKeyDown: onKeyPress } })}
       title={t('favourites.sheet.alternatives')}
       label={t('favourites.sheet.alternativesTo', { name })}
       onPress={() => onSeeAlternatives(line)}
