@@ -43,7 +43,7 @@ export function HomeScreen() {
         onPress: () => router.navigate('/branches'),
       }}
     >
-      <SearchButton />
+      <SearchButton prompt={t('home.search')} />
       <UnpaidOrderBanner />
       <View style={[styles.stack, sideBySide && styles.row]}>
         <View style={[styles.stack, column]}>

@@ -1,18 +1,22 @@
 import { router } from 'expo-router';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { colors, radius, spacing } from '@/constants/theme';
-import { t } from '@/constants/translations';
+
+interface Props {
+  prompt: string;
+  style?: StyleProp<ViewStyle>;
+}
 
 /** Looks like the field that it opens, ready for typing. */
-export function SearchButton() {
+export function SearchButton({ prompt, style }: Props) {
   return (
-    <Tappable onPress={() => router.navigate('/search')} style={styles.field}>
+    <Tappable onPress={() => router.navigate('/search')} style={[styles.field, style]}>
       <Icon name="search" color={colors.textSecondary} />
       <AppText color={colors.textSecondary} numberOfLines={1} style={styles.prompt}>
-        {t('home.search')}
+        {prompt}
       </AppText>
     </Tappable>
   );

@@ -31,12 +31,12 @@ function leaveScrollingToThePage(gesture: CarouselPanGesture) {
 export function PromotionCarousel({ promotions, tall, style }: Props) {
   const carousel = useRef<CarouselRef>(null);
   const sliding = useRef(false);
-  const [snapped, setSnapped] = useState(0);
+  const [nearest, setNearest] = useState(0);
   const animated = !useReducedMotion();
   const { largeText } = useLayout();
   const { fontScale } = useWindowDimensions();
 
-  const current = Math.min(snapped, promotions.length - 1);
+  const current = Math.min(nearest, promotions.length - 1);
   const { caption, section, secondary } = typography;
   const words = caption.lineHeight + 2 * section.lineHeight + (largeText ? 2 : 1) * secondary.lineHeight;
   const height = words * Math.min(fontScale, 2) + (tall ? 2 * spacing.xl : spacing.lg);
@@ -53,10 +53,8 @@ export function PromotionCarousel({ promotions, tall, style }: Props) {
           style={{ height }}
           onConfigurePanGesture={leaveScrollingToThePage}
           onScrollStart={() => (sliding.current = true)}
-          onSnapToItem={(index) => {
-            sliding.current = false;
-            setSnapped(index);
-          }}
+          onSnapToItem={() => (sliding.current = false)}
+          onProgressChange={(progress) => setNearest(Math.max(0, Math.round(progress)))}
           renderItem={({ item, index }) => (
             <PromotionBanner
               promotion={item}
