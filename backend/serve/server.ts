@@ -3,6 +3,7 @@ import { createSmtpMailer } from '../adapters/mailer';
 import { createProcessor } from '../adapters/processor';
 import { createApp } from '@/backend/app';
 import type { Settings } from '../context';
+import { startJobs } from '../jobs';
 import { WEB_DIR } from '../paths';
 import { connect } from './connect';
 import type { ServerEnvironment } from './environment';
@@ -39,13 +40,14 @@ export async function startServer(env: ServerEnvironment) {
   });
   if (!context.settings.webDir) app.log.warn('serving the API alone: `npm run build` makes the web app');
 
+  const jobs = await startJobs(context);
   await app.listen({ port: env.PORT, host: env.HOST });
 
   async function close() {
     app.log.info('finishing the requests in flight');
     // A kept-alive connection whose request ends after this point would otherwise hold the server open.
     const sweeper = setInterval(() => app.server.closeIdleConnections(), 100);
-    await Promise.all([app.close()]).finally(() => clearInterval(sweeper));
+    await Promise.all([app.close(), jobs.stop()]).finally(() => clearInterval(sweeper));
     await database.close();
     app.log.info('stopped');
   }

@@ -1,6 +1,7 @@
 import type { Feature } from '../../context';
 import { branchRoutes } from './branchRoutes';
 import { categoryRoutes } from './categoryRoutes';
+import { orderRoutes } from './orderRoutes';
 import { pictureRoutes, pictureUploadRoutes } from './pictureRoutes';
 import { clearAbandonedImports, priceListRoutes } from './priceListRoutes';
 import { productRoutes } from './productRoutes';
@@ -12,6 +13,7 @@ export { guardOperator } from './guard';
 export { createOperatorKey, revokeOperatorKey } from './keys';
 
 const OPERATOR_ROUTES = [
+  orderRoutes,
   productRoutes,
   pictureUploadRoutes,
   categoryRoutes,
