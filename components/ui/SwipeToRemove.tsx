@@ -5,6 +5,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { scheduleOnRN } from 'react-native-worklets';
 import { colors, spacing, tones } from '@/constants/theme';
 import { Icon } from './Icon';
+import { ignoreEndingClick } from './ignoreEndingClick';
 
 interface Props {
   onRemove: () => void;
@@ -28,6 +29,7 @@ export function SwipeToRemove({ onRemove, children }: Props) {
       const flicked = velocityX < -FLICK_SPEED && translationX < -REMOVE_DISTANCE / 2;
       const removing = finished && (translationX < -REMOVE_DISTANCE || flicked);
       shift.set(removing ? 0 : withTiming(0, { duration: 150 }));
+      scheduleOnRN(ignoreEndingClick);
       if (removing) scheduleOnRN(onRemove);
     });
 

@@ -8,13 +8,16 @@ export const MAX_BASKET_NAME = 40;
 const VISIBLE = /[^\s\u00ad\u200b-\u200f\u2060-\u2064\u3164\ufe00-\ufe0f]/;
 
 /** Length is counted in code points, so an emoji or a rare Chinese character counts once. */
-export const basketNameSchema = optionalText('name', 1000)
+export const basketNameSchema = z
+  .string()
+  .trim()
   .overwrite((typed) => typed.normalize().replace(/\s+/g, ' '))
   .refine((name) => VISIBLE.test(name), 'Enter a name for the basket')
   .refine(
     (name) => [...name].length <= MAX_BASKET_NAME,
     `Keep the name to ${MAX_BASKET_NAME} characters or fewer`,
-  );
+  )
+  .pipe(optionalText('name', 2 * MAX_BASKET_NAME));
 
 /** Two names are the same when their keys are. Upper case comes first so that ß matches SS. */
 export const basketNameKey = (name: string) => name.toUpperCase().toLowerCase();
