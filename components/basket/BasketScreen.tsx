@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { SearchButton } from '@/components/home/SearchButton';
 import { SavedBasketsSheet } from '@/components/savedBaskets/SavedBasketsSheet';
 import { Card } from '@/components/ui/Card';
 import type { HeaderActionProps } from '@/components/ui/HeaderAction';
@@ -19,7 +20,7 @@ import { BasketTotals } from './BasketTotals';
 import { CheckoutButton } from './CheckoutButton';
 import { RemoveToggle } from './RemoveToggle';
 import { SaveAsButton } from './SaveAsButton';
-import { SearchLink } from './SearchLink';
+import { TotalBar } from './TotalBar';
 
 /** Below this height, pinning the whole table of totals would leave room for only a line or two. */
 const ROOMY_HEIGHT = 720;
@@ -50,12 +51,9 @@ export function BasketScreen() {
     });
 
   const footer = (
-    <View style={short ? styles.sideBySide : styles.stacked}>
-      <View style={[styles.stacked, short && styles.half]}>
-        <BasketTotals only={cramped ? 'total' : undefined} />
-      </View>
-      {barest ? <CheckoutButton style={short && styles.half} /> : <BasketActions />}
-    </View>
+    <TotalBar totals={<BasketTotals only={cramped ? 'total' : undefined} />}>
+      {barest ? <CheckoutButton /> : <BasketActions />}
+    </TotalBar>
   );
   const summary = (
     <ScrollView contentContainerStyle={styles.summary}>
@@ -77,7 +75,7 @@ export function BasketScreen() {
     >
       <SplitView kind="summary" aside={summary}>
         <View style={searchInHeader ? styles.gap : styles.tools}>
-          {!searchInHeader && <SearchLink />}
+          <View style={styles.search}>{!searchInHeader && <SearchButton />}</View>
           {count > 0 && !roomyRows && (
             <RemoveToggle variant="outlined" removing={removing} onChange={setRemoving} />
           )}
@@ -105,8 +103,6 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sm,
   },
   gap: { height: spacing.sm },
-  stacked: { gap: spacing.sm },
-  sideBySide: { flexDirection: 'row', alignItems: 'center', gap: spacing.xl },
-  half: { flex: 1 },
+  search: { flex: 1 },
   summary: { gap: spacing.md, padding: spacing.lg },
 });

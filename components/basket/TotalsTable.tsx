@@ -24,7 +24,10 @@ export function TotalsTable({ totals, assuming, only }: Props) {
       color: saving ? colors.price : undefined,
     },
     { label: t('basket.totals.vat'), pence: totals.vatPence },
-    { label: t('basket.totals.delivery'), pence: totals.deliveryPence },
+    {
+      label: t(assuming === 'collect' ? 'basket.totals.noDelivery' : 'basket.totals.delivery'),
+      pence: totals.deliveryPence,
+    },
   ];
   return (
     <View style={styles.table}>

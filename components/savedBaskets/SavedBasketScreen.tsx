@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
+import { TotalBar } from '@/components/basket/TotalBar';
 import { TotalsTable } from '@/components/basket/TotalsTable';
 import { ProductSearch } from '@/components/search/ProductSearch';
 import { Button } from '@/components/ui/Button';
@@ -54,12 +55,14 @@ export function SavedBasketScreen({ id }: Props) {
     t('common.lines', { count: basket.lines.length }),
     quote.unavailable.length > 0 && t('savedBaskets.unavailable', { count: quote.unavailable.length }),
   ];
-  const tools = <SavedBasketTools basket={basket} onDeleted={leave} />;
   const closing = (
-    <>
-      <TotalsTable totals={quote.totals} assuming={quote.fulfilment} only={wide ? undefined : 'total'} />
+    <TotalBar
+      totals={
+        <TotalsTable totals={quote.totals} assuming={quote.fulfilment} only={wide ? undefined : 'total'} />
+      }
+    >
       <Button icon="cart" title={t('savedBaskets.loadIntoBasket')} onPress={() => setSheet('load')} />
-    </>
+    </TotalBar>
   );
 
   return (
@@ -73,14 +76,9 @@ export function SavedBasketScreen({ id }: Props) {
     >
       <SplitView
         kind="summary"
-        aside={
-          <ScrollView contentContainerStyle={styles.aside}>
-            {closing}
-            {tools}
-          </ScrollView>
-        }
+        aside={<ScrollView contentContainerStyle={styles.aside}>{closing}</ScrollView>}
       >
-        <SavedLines basketId={id} header={wide ? <View /> : tools} />
+        <SavedLines basketId={id} header={<SavedBasketTools basket={basket} onDeleted={leave} />} />
       </SplitView>
       <Sheet
         fill

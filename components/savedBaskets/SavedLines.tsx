@@ -3,9 +3,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { ProductRow } from '@/components/product/ProductRow';
+import { AppText } from '@/components/ui/AppText';
 import { CardRow } from '@/components/ui/CardRow';
 import { SwipeToRemove } from '@/components/ui/SwipeToRemove';
 import { spacing } from '@/constants/theme';
+import { t } from '@/constants/translations';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { selectSavedBasket, setSavedQuantity } from '@/store/savedBaskets';
 import { SavedStepper } from './SavedStepper';
@@ -35,11 +37,17 @@ export function SavedLines({ basketId, header }: Props) {
       )}
       keyboardShouldPersistTaps="handled"
       ListHeaderComponent={header}
+      ListFooterComponent={
+        <AppText variant="secondary" style={styles.hint}>
+          {t('savedBaskets.editHint')}
+        </AppText>
+      }
       contentContainerStyle={styles.list}
     />
   );
 }
 
 const styles = StyleSheet.create({
+  hint: { paddingTop: spacing.md },
   list: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 });

@@ -100,6 +100,7 @@ export const basket = {
     savings: 'Promotion savings',
     vat: 'VAT',
     delivery: 'Delivery',
+    noDelivery: 'Delivery (none, collecting)',
     total: 'Total',
     totalFor: { collect: 'for collection', deliver: 'for delivery' },
   },
