@@ -25,7 +25,8 @@ export const readProducts = (db: Database, ids: string[]) => selectByIds(db, ids
 
 /** Each mix of filters has its own statement, so that PostgreSQL can keep a good plan for it. */
 function listStatement({ categoryId, onPromotion, inStock }: ProductsQuery) {
-  const promoted = `and exists (
+  // The array makes PostgreSQL start from the few promotions, where it would otherwise walk the range by name.
+  const promoted = `and p.id = any (array(select product_id from promotions where $4 < ends_at)) and exists (
     select from promotions o
     where o.product_id = p.id and o.starts_at <= $4 and $4 < o.ends_at and o.promo_price_pence < p.unit_price_pence)`;
   const page = (condition: string) => `
