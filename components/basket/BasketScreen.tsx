@@ -75,7 +75,7 @@ export function BasketScreen() {
     >
       <SplitView kind="summary" aside={summary}>
         <View style={searchInHeader ? styles.gap : styles.tools}>
-          <View style={styles.search}>{!searchInHeader && <SearchButton />}</View>
+          {!searchInHeader && <SearchButton prompt={t('basket.search')} style={styles.search} />}
           {count > 0 && !roomyRows && (
             <RemoveToggle variant="outlined" removing={removing} onChange={setRemoving} />
           )}
