@@ -161,4 +161,10 @@ describe('saved cards', () => {
     expect(await fingerprint('visa')).toBe(first);
     expect(await fingerprint('mastercard')).not.toBe(first);
   });
+
+  it('gives each saving of a card an id of its own', async () => {
+    const { request, answer } = await charged('visa', { save: true });
+    const again = await charged('visa', { customer: request.customer, save: true });
+    expect(again.answer.savedCard.id).not.toBe(answer.savedCard.id);
+  });
 });

@@ -1,3 +1,4 @@
+import { execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
@@ -8,13 +9,13 @@ import { z } from 'zod';
 import { openPostgres } from '@/backend/db/postgres';
 import { seededRandom } from '@/backend/demo/seededRandom';
 import { startStandIn } from '@/backend/stand-ins/processor';
-import { everythingStored } from '@/backend/testing/fixtures';
 import type { Order } from '@/domain/wire/orders';
 import { runUnlessFresh } from '../build/freshness';
 import { server as serverBuild } from '../build/server';
 import { startInbox } from '../machine/inbox';
 import { serveLarder } from '../machine/larder';
 import { startPostgres } from '../machine/postgres';
+import { postgresBinDir } from '../machine/programs';
 import { audit, countCardNumbers, outstandingWork, skipAMinute } from './audit';
 import { shopOnce } from './shopper';
 import { stockShop } from './stock';
@@ -98,13 +99,14 @@ async function run(): Promise<boolean> {
   await Promise.race([clock, Promise.all([shopping, killServers(), clock])]);
 
   const { totals, faults } = await audit(db, standIn, told);
+  const dump = execFileSync(join(postgresBinDir(), 'pg_dump'), [postgres.url], { maxBuffer: Infinity });
   const { 'server errors': serverErrors = 0, ...thrown } = injected;
   const allFaults = {
     ...faults,
     'orders never finished': orderCount - told.length,
     'server errors': serverErrors,
     'card numbers in requests': countCardNumbers(network.sent.join('\n')),
-    'card numbers in the database': countCardNumbers(await everythingStored(db)),
+    'card numbers in the database': countCardNumbers(dump.toString()),
     'card numbers in logs and mail': countCardNumbers(
       readFileSync(logFile, 'utf8') + JSON.stringify(inbox.messages),
     ),
@@ -124,6 +126,8 @@ console.log(`Placing ${orderCount} orders through two servers, with seed ${seed}
 const passed = await run().catch((error: unknown) => console.error(error));
 await postgres.stop();
 if (passed) rmSync(folder, { recursive: true });
-console.log(passed ? '\nPassed' : `\nFAILED. The servers' log is ${logFile}`);
+console.log(
+  passed ? `\nPassed in ${Math.round(process.uptime())} s` : `\nFAILED. The servers' log is ${logFile}`,
+);
 // Ends the servers too, and any shopper who is still waiting.
 process.exit(passed ? 0 : 1);

@@ -63,7 +63,8 @@ export async function shopOnce(
     const card = await chooseCard();
     const path = status === 'placed' ? '/payments/charge' : `/orders/${id}/retry`;
     const fromOneDevice = () => call('POST', path, { ...card, orderId: id, idempotencyKey: randomUUID() });
-    await Promise.all([fromOneDevice(), random() < 0.1 && fromOneDevice()]);
+    const cancelMidway = () => sleep(5).then(() => call('POST', `/orders/${id}/cancel`));
+    await Promise.all([fromOneDevice(), random() < 0.1 && fromOneDevice(), random() < 0.1 && cancelMidway()]);
   }
 
   let order = await place();
@@ -73,7 +74,7 @@ export async function shopOnce(
     const whim = random();
     walkedAway ||= whim < (state === 'none' ? 0.01 : 0.05);
     if (walkedAway) await sleep(300);
-    else if (state !== 'none' && whim > 0.85) await call('POST', `/orders/${order.id}/cancel`);
+    else if (state !== 'none' && whim > 0.9) await call('POST', `/orders/${order.id}/cancel`);
     else if (actionUrl) await answerChallenge(actionUrl, whim < 0.2 ? 'refuse' : 'approve');
     else if (state === 'confirming') await sleep(300);
     else await pay(order);
