@@ -4,6 +4,17 @@ import { idParamsSchema, listOf } from '@/domain/wire/common';
 import type { Routes } from '../../context';
 import { addProduct, changeProduct, listProducts, readProduct } from './products';
 
+const EXAMPLE = {
+  sku: '0017',
+  name: 'Unsalted butter',
+  categoryId: 'an id from GET /categories',
+  packSize: '40 x 250 g',
+  unitPricePence: 7850,
+  vatRate: 0,
+  storage: 'Chilled',
+  allergens: ['Milk'],
+};
+
 export const productRoutes: Routes = (api, { db }) => {
   const params = idParamsSchema;
   const response = { 200: productSchema };
@@ -22,7 +33,13 @@ export const productRoutes: Routes = (api, { db }) => {
 
   api.post(
     '/products',
-    { schema: { summary: 'Add a product', body: newProductSchema, response: { 201: productSchema } } },
+    {
+      schema: {
+        summary: 'Add a product',
+        body: newProductSchema.meta({ examples: [EXAMPLE] }),
+        response: { 201: productSchema },
+      },
+    },
     async ({ body }, reply) => reply.code(201).send(await addProduct(db, body)),
   );
 
