@@ -56,7 +56,7 @@ test('search shows own products until two letters are typed, ranks them first, a
   type('mozarella');
   expectRows('Grated mozzarella', 'Mozzarella');
 
-  fireEvent.press(screen.getByRole('button', { name: 'Add Mozzarella' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Add Mozzarella to basket' }));
   expect(selectBasketQuantity(store.getState(), '10')).toBe(1);
   type('quinoa');
   expect(screen.getByText('No match for “quinoa”')).toBeOnTheScreen();
