@@ -6,15 +6,16 @@ import { TEST_CARDS } from '../stand-ins/processor/testCards';
 import { createProcessor, ProcessorError } from './processor';
 
 // Runs against the stand-in, or against any implementation named by these settings: see docs/payments.md.
-const { PROTOCOL_TEST_URL, PROTOCOL_TEST_KEY, PROTOCOL_TEST_SHOPPER } = process.env;
+const url = process.env.PROTOCOL_TEST_URL;
+const shopperFile = process.env.PROTOCOL_TEST_SHOPPER ?? 'backend/stand-ins/processor/testing/shopper.ts';
 
 let standIn, target, processor, shopper;
 
 beforeAll(async () => {
-  standIn = PROTOCOL_TEST_URL ? undefined : await startStandIn();
-  target = standIn ?? { url: PROTOCOL_TEST_URL, key: PROTOCOL_TEST_KEY };
+  standIn = url ? undefined : await startStandIn();
+  target = standIn ?? { url, key: process.env.PROTOCOL_TEST_KEY };
   processor = createProcessor(target);
-  shopper = await import(resolve(PROTOCOL_TEST_SHOPPER ?? 'backend/stand-ins/processor/testing/shopper.ts'));
+  shopper = await import(resolve(shopperFile));
 });
 afterAll(() => standIn?.close());
 
