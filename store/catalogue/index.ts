@@ -7,7 +7,6 @@ export {
   selectProduct,
   selectProductDetail,
   selectProductLookup,
-  type Price,
 } from './selectors';
 export { fetchSuggestions, refreshCatalogue, viewProduct } from './thunks';
 export { productsReceived, promotionsReceived } from './slice';

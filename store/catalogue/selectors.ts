@@ -9,7 +9,7 @@ interface State {
   catalogue: CatalogueState;
 }
 
-export interface Price {
+interface Price {
   listPricePence: number;
   unitPricePence: number;
   /** Present while a promotion sets the price. */

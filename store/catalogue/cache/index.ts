@@ -4,7 +4,7 @@ import type { Shelf } from '../shelves';
 import { DETAILS, OWN_ROWS, PROGRESS_KEY, RANGE, readAll, readEntry } from './chunks';
 import { createMirror } from './createMirror';
 
-export interface FeedProgress {
+interface FeedProgress {
   cursor?: string;
   /** The feed has been read to its end at least once. */
   complete: boolean;
