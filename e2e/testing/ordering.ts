@@ -13,6 +13,8 @@ export async function swipe(page: Page, target: Locator, distance: number) {
     const touchPoints = [{ x: x + (distance * step) / 10, y }];
     await touch.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints });
   }
+  // Lifted after a pause: Chromium takes a finger lifted in motion as a fling, which the next tap only stops.
+  await new Promise((resolve) => setTimeout(resolve, 120));
   await touch.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   await touch.detach();
 }
