@@ -1,5 +1,5 @@
 import { mkdirSync } from 'node:fs';
-import { chromium, type Browser } from '@playwright/test';
+import { chromium, type Browser, type ViewportSize } from '@playwright/test';
 import { startDemo } from '@/backend/demo/start';
 import { storeSession } from '@/e2e/testing/session';
 import { prepareTour, settle } from '@/e2e/testing/tour';
@@ -21,17 +21,22 @@ const PICTURES = [
   { name: 'tablet-orders', width: 1180, height: 820, routes: ['/orders'] },
 ];
 
-async function saveSideBySide(browser: Browser, screens: Buffer[], width: number, path: string) {
+async function saveSideBySide(
+  browser: Browser,
+  screens: Buffer[],
+  { width, height }: ViewportSize,
+  path: string,
+) {
   const page = await browser.newPage({
-    viewport: { width: screens.length * (width + GAP) + GAP, height: 1 },
+    viewport: { width: screens.length * (width + GAP) + GAP, height: height + 2 * GAP },
   });
   const images = screens.map(
     (screen) => `<img style="border-radius: 20px" src="data:image/png;base64,${screen.toString('base64')}">`,
   );
   await page.setContent(
-    `<body style="display: flex; gap: ${GAP}px; margin: 0; padding: ${GAP}px; background: #D1D5DB">${images.join('')}`,
+    `<!doctype html><body style="display: flex; gap: ${GAP}px; margin: 0; padding: ${GAP}px; background: #D1D5DB">${images.join('')}`,
   );
-  await page.screenshot({ path, fullPage: true, quality: 85 });
+  await page.screenshot({ path, quality: 85 });
   await page.close();
 }
 
@@ -55,7 +60,7 @@ try {
       screens.push(await page.screenshot());
     }
     await context.close();
-    await saveSideBySide(browser, screens, width, `${FOLDER}/${name}.jpg`);
+    await saveSideBySide(browser, screens, { width, height }, `${FOLDER}/${name}.jpg`);
     console.log(`${FOLDER}/${name}.jpg`);
   }
 } finally {

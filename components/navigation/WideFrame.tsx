@@ -1,4 +1,4 @@
-import { useIsFocused } from 'expo-router';
+import { useIsFocused, usePathname } from 'expo-router';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BasketPane } from '@/components/basket/BasketPane';
@@ -15,9 +15,11 @@ export function WideFrame({ tabName }: Props) {
   const { top, right, bottom } = useSafeAreaInsets();
   const inView = useIsFocused();
   const { area, basketPane } = tabNamed(tabName);
+  // These pages show the basket themselves, and a tap there should not redraw a second, hidden one.
+  const shownInFront = ['/basket', '/search'].includes(usePathname());
   return (
     <>
-      {basketPane && (
+      {basketPane && !shownInFront && (
         <Concealable
           inView={inView}
           style={[styles.dock, { width: sizes.pane + right, paddingRight: right }]}
