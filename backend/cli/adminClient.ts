@@ -6,7 +6,7 @@ export interface ServerOptions {
   key?: string;
 }
 
-export type AdminClient = <Reply>(method: string, path: string, json?: string) => Promise<Reply>;
+type AdminClient = <Reply>(method: string, path: string, json?: string) => Promise<Reply>;
 
 export function adminClient({ url, key = '' }: ServerOptions): AdminClient {
   if (!/^https?:\/\//.test(url) || !URL.canParse(url)) {

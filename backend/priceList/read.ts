@@ -18,7 +18,7 @@ export interface ReadOptions {
   sheet?: string;
 }
 
-export interface PriceList {
+interface PriceList {
   header: Header;
   /** The usable rows, one for each SKU. */
   rows: PriceListRow[];

@@ -76,7 +76,6 @@ export const newCategorySchema = z.strictObject({
   parentId: idSchema.nullable().optional(),
   sort: z.int32().optional().describe('Lower comes first'),
 });
-export type NewCategory = z.infer<typeof newCategorySchema>;
 
 export const newPromotionSchema = z.strictObject({
   productId: idSchema,

@@ -6,11 +6,11 @@ import { categories } from '../../db/schema/catalogue';
 import { conflict } from '../../errors';
 
 /** Every device keeps the whole tree. */
-export const MAX_CATEGORIES = 2000;
+const MAX_CATEGORIES = 2000;
 
 const placeOf = (parentId: string | null, name: string) => `${parentId} ${name.toLowerCase()}`;
 
-export const tooManyCategories = () =>
+const tooManyCategories = () =>
   conflict('too_many_categories', `That would make more than ${MAX_CATEGORIES} categories`);
 
 /** The categories in memory, where a change can be tried before it is written. */

@@ -10,7 +10,6 @@ import { recordRoutes } from './recordRoutes';
 import { slotRoutes } from './slotRoutes';
 
 export { guardOperator } from './guard';
-export { createOperatorKey, revokeOperatorKey } from './keys';
 
 const OPERATOR_ROUTES = [
   orderRoutes,
