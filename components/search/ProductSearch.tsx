@@ -20,6 +20,7 @@ import { selectOwnProductIds } from '@/store/prediction';
 import { SearchResult, type Result } from './SearchResult';
 
 interface Props {
+  initialQuery?: string;
   /** The control on each result. By default it adds to the basket. */
   renderTrailing?: (productId: string) => ReactNode;
 }
@@ -30,8 +31,8 @@ const NO_ANCHORING = { disabled: true };
 const addToBasket = (productId: string) => <BasketStepper productId={productId} />;
 
 /** A search field over its results, which are the customer's own products until they type. */
-export function ProductSearch({ renderTrailing = addToBasket }: Props) {
-  const [typed, setTyped] = useState('');
+export function ProductSearch({ initialQuery = '', renderTrailing = addToBasket }: Props) {
+  const [typed, setTyped] = useState(initialQuery);
   const field = useRef<TextInput>(null);
   const text = useRef('');
   const list = useRef<FlashListRef<Result>>(null);

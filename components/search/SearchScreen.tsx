@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BasketPane } from '@/components/basket/BasketPane';
 import { FloatingBasket } from '@/components/basket/FloatingBasket';
@@ -10,6 +10,7 @@ import { useLayout } from '@/hooks/useLayout';
 import { ProductSearch } from './ProductSearch';
 
 export function SearchScreen() {
+  const { q = '' } = useLocalSearchParams<{ q?: string }>();
   const { wide } = useLayout();
   const insets = useSafeAreaInsets();
   // Search is often opened from the basket, which must not be stacked a second time.
@@ -18,7 +19,7 @@ export function SearchScreen() {
     <SplitView kind="summary" aside={<BasketPane />}>
       <TabFrameContext value={{ insets, floating }}>
         <Screen area="catalogue" title={t('catalogue.search.title')} back readable>
-          <ProductSearch />
+          <ProductSearch initialQuery={String(q)} />
         </Screen>
       </TabFrameContext>
     </SplitView>
