@@ -1,4 +1,4 @@
-import { router, usePathname } from 'expo-router';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { SaveAsButton } from '@/components/basket/SaveAsButton';
 import { Sheet } from '@/components/ui/Sheet';
@@ -17,7 +17,6 @@ interface Props {
 
 export function SavedBasketsSheet({ open, onClose }: Props) {
   const { wide } = useLayout();
-  const pathname = usePathname();
   const count = useAppSelector((state) => selectPlacedBaskets(state).length);
   const [loadingId, setLoadingId] = useState<string>();
   const loading = useAppSelector((state) => (loadingId ? selectSavedBasket(state, loadingId) : undefined));
@@ -25,8 +24,8 @@ export function SavedBasketsSheet({ open, onClose }: Props) {
   function showBasket() {
     setLoadingId(undefined);
     onClose();
-    // A wide tablet already shows the basket, in its pane.
-    if (!wide && pathname !== '/basket') router.navigate('/basket');
+    // A wide tablet already shows the basket in its pane. On the basket's own page this goes nowhere.
+    if (!wide) router.navigate('/basket');
   }
 
   if (open && loading)
