@@ -1,3 +1,5 @@
+import { AppText } from '@/components/ui/AppText';
+import { t } from '@/constants/translations';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectBasketQuote } from '@/store/basket';
 import { DeliveryProgress } from './DeliveryProgress';
@@ -8,11 +10,14 @@ interface Props {
 }
 
 export function BasketTotals({ only }: Props) {
-  const { totals, fulfilment } = useAppSelector((state) => selectBasketQuote(state));
+  const { totals, fulfilment, unknown } = useAppSelector((state) => selectBasketQuote(state));
   return (
     <>
       {only !== 'total' && <DeliveryProgress subtotalPence={totals.subtotalPence} />}
       <TotalsTable totals={totals} assuming={fulfilment} only={only} />
+      {only !== 'breakdown' && unknown.length > 0 && (
+        <AppText variant="caption">{t('basket.totals.unpriced', { count: unknown.length })}</AppText>
+      )}
     </>
   );
 }

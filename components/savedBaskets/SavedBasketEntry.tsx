@@ -6,7 +6,6 @@ import { Pill } from '@/components/ui/Pill';
 import { Tappable } from '@/components/ui/Tappable';
 import { colors, radius, spacing } from '@/constants/theme';
 import { t } from '@/constants/translations';
-import { formatPence } from '@/domain/money';
 import type { SavedBasket } from '@/domain/wire/savedBaskets';
 import { useLayout } from '@/hooks/useLayout';
 import { useAppSelector } from '@/hooks/useStore';
@@ -14,7 +13,7 @@ import { namesOf, quoteFor } from '@/store/basket';
 import { selectOffline } from '@/store/connection';
 import { selectUnsentChange } from '@/store/savedBaskets';
 import { RefusalNote } from './RefusalNote';
-import { lastUse } from './wording';
+import { lastUse, totalOf } from './wording';
 
 interface Props {
   basket: SavedBasket;
@@ -27,7 +26,7 @@ const NAMES_SHOWN = 4;
 
 export function SavedBasketEntry({ basket, now, onOpen, onLoad }: Props) {
   const { largeText } = useLayout();
-  const { totals, unavailable } = useAppSelector((state) => quoteFor(state, basket.lines));
+  const quote = useAppSelector((state) => quoteFor(state, basket.lines));
   const names = useAppSelector((state) =>
     namesOf(
       state,
@@ -52,7 +51,7 @@ export function SavedBasketEntry({ basket, now, onOpen, onLoad }: Props) {
           <AppText variant="secondary" color={colors.textOnQuiet}>
             {`${t('common.lines', { count: basket.lines.length })} · `}
             <AppText variant="secondary" weight="bold" color={colors.price}>
-              {formatPence(totals.totalPence)}
+              {totalOf(quote)}
             </AppText>
           </AppText>
           <AppText variant="caption" numberOfLines={1}>
@@ -60,8 +59,11 @@ export function SavedBasketEntry({ basket, now, onOpen, onLoad }: Props) {
           </AppText>
           <View style={styles.status}>
             <AppText variant="caption">{lastUse(basket, now)}</AppText>
-            {unavailable.length > 0 && (
-              <Pill tone="warning" label={t('savedBaskets.unavailable', { count: unavailable.length })} />
+            {quote.unavailable.length > 0 && (
+              <Pill
+                tone="warning"
+                label={t('savedBaskets.unavailable', { count: quote.unavailable.length })}
+              />
             )}
             {waiting && <Pill icon="cloud-upload-outline" label={t('savedBaskets.waiting')} />}
           </View>

@@ -13,5 +13,9 @@ export function lastUse({ lastUsedAt }: SavedBasket, now: number): string {
   return t('savedBaskets.usedOn', { day: formatLondon(lastUsedAt, 'EEE d MMM') });
 }
 
-export const linesAndTotal = (count: number, { totals }: Quote) =>
-  `${t('common.lines', { count })} · ${formatPence(totals.totalPence)}`;
+/** A total that left out lines still on their way to this device would mislead. */
+export const totalOf = ({ totals, unknown }: Quote) =>
+  unknown.length > 0 ? t('savedBaskets.unpriced') : formatPence(totals.totalPence);
+
+export const linesAndTotal = (count: number, quote: Quote) =>
+  `${t('common.lines', { count })} · ${totalOf(quote)}`;

@@ -1,13 +1,13 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { readLinesToOrder, removeOrderedLines } from '@/backend/features/basket/ordering';
-import { startTestApi } from '@/backend/testing/api';
+import { openShop } from '@/backend/features/orders/testing/shop';
 import { addProducts } from '@/backend/testing/fixtures';
 import { DAY_MS } from '@/domain/londonTime';
 import { emptyBasket, selectBasketWaiting, setBasketQuantity } from '.';
 import { networks, onServer, shownOn, syncedDevice } from './testing/baskets';
 
-const api = await startTestApi();
+const api = await openShop();
+const slot = await api.newSlot({ capacity: 10_000 });
 const productIds = (await addProducts(api.db, Array(4).fill({}))).map(({ id }) => id);
 
 const step = (weight, kind, fields = {}) => ({
@@ -28,13 +28,14 @@ const steps = fc.array(
 const skews = fc.array(fc.constantFrom(-DAY_MS, -90_000, 0, 90_000, DAY_MS), { minLength: 2, maxLength: 3 });
 
 async function play(clockSkews, script) {
-  const customer = await api.newCustomer();
+  // The buyer comes with one line in the basket.
+  const customer = await api.newBuyer({ slot });
   const devices = [];
   for (const clockSkewMs of clockSkews)
     devices.push(await syncedDevice(api, customer, ['basket'], { clockSkewMs }));
 
   // The steps run in true order of time, so the last write here is the one that must win.
-  const expected = new Map();
+  const expected = new Map(Object.entries(await onServer(customer)));
   const requests = [];
   // Lines that a device still shows although they have been paid for. Editing those has rules of its own.
   const paidFor = new Map(devices.map((device) => [device, new Set()]));
@@ -63,9 +64,10 @@ async function play(clockSkews, script) {
     relaunch: (device) => device.launch(),
     async checkout(payer) {
       await sync(payer, 'working');
-      const ordered = await readLinesToOrder(api.db, customer.id, api.clock.now());
-      await removeOrderedLines(api.db, customer.id, ordered, api.clock.now());
-      for (const { productId } of ordered) {
+      if (Object.keys(shownOn(payer)).length === 0) return;
+      const order = await customer.buy();
+      expect(order.status).toBe('paid');
+      for (const { productId } of order.lines) {
         expected.set(productId, 0);
         for (const device of devices) if (shownOn(device)[productId]) paidFor.get(device).add(productId);
       }

@@ -102,6 +102,8 @@ export const basket = {
     delivery: 'Delivery',
     noDelivery: 'Delivery (none, collecting)',
     total: 'Total',
+    unpriced_one: 'Not counting {{count}} line whose price has yet to load',
+    unpriced_other: 'Not counting {{count}} lines whose prices have yet to load',
     totalFor: { collect: 'for collection', deliver: 'for delivery' },
   },
 } as const;

@@ -13,6 +13,7 @@ export const savedBaskets = {
   usedToday: 'Last used today',
   usedYesterday: 'Last used yesterday',
   usedOn: 'Last used {{day}}',
+  unpriced: 'Prices not loaded yet',
   neverUsed: 'Not used yet',
   waiting: 'Waiting to sync',
   refused: {
