@@ -2,6 +2,7 @@ import { productFinder } from '@/backend/demo/findProduct';
 import { addCustomer, addProduct } from '@/backend/testing/fixtures';
 import { expect, test } from './fixtures';
 import { accessibilityFaults, geometryFaults } from './testing/inspectLayout';
+import { signInAtTheForm } from './testing/signInForm';
 import { DEMO_EMAIL } from './testing/tour';
 
 const heading = (page, name) => page.getByRole('heading', { name, exact: true });
@@ -10,12 +11,6 @@ const tiles = (page) => page.getByTestId('product-tile').filter({ visible: true 
 async function rotate(page) {
   const { width, height } = page.viewportSize();
   await page.setViewportSize({ width: height, height: width });
-}
-
-async function signInAtTheForm(page, email) {
-  await page.getByLabel('E-mail').fill(email);
-  await page.getByRole('button', { name: 'Send code' }).click();
-  await page.getByLabel('Code', { exact: true }).fill('123456');
 }
 
 test('a link to a product survives signing in and reloading, and back leads Home', async ({ page, db }) => {

@@ -38,41 +38,31 @@ export function ProductTile({ productId, width, highlight, style }: Props) {
 
   const unavailable = unavailableReason(product);
   const compact = width < ROOMY_TILE_WIDTH;
-  // Half of a phone on its side: the name goes beside the picture, so that a whole tile is in view.
-  const sideways = width >= 300;
-  const stacked = !sideways && (Boolean(unavailable) || largeText || (inBasket && !compact));
+  const stacked = Boolean(unavailable) || largeText || (inBasket && !compact);
   return (
     <View testID="product-tile" style={[styles.tile, { width }, style]}>
-      <Tappable
-        role="link"
-        onPress={() => openProduct(productId)}
-        style={[styles.link, sideways && styles.sideways]}
-      >
-        <ProductPicture productId={productId} size={84} style={!sideways && styles.picture} />
-        <View style={sideways ? styles.beside : styles.link}>
-          <AppText
-            variant="secondary"
-            weight="semibold"
-            color={unavailable ? colors.textSecondary : colors.text}
-            numberOfLines={largeText ? 4 : 3}
-            style={!sideways && styles.name}
-          >
-            {highlight ? <Highlighted text={product.name} query={highlight} /> : product.name}
-          </AppText>
-          <AppText variant="caption">
-            {product.packSize}
-            {!unavailable && product.stockState === 'low' && (
-              <AppText variant="caption" weight="semibold" color={tones.warning.text}>
-                {` · ${t('product.stock.low')}`}
-              </AppText>
-            )}
-          </AppText>
-        </View>
+      <Tappable role="link" onPress={() => openProduct(productId)} style={styles.link}>
+        <ProductPicture productId={productId} size={84} style={styles.picture} />
+        <AppText
+          variant="secondary"
+          weight="semibold"
+          color={unavailable ? colors.textSecondary : colors.text}
+          numberOfLines={largeText ? 4 : 3}
+          style={styles.name}
+        >
+          {highlight ? <Highlighted text={product.name} query={highlight} /> : product.name}
+        </AppText>
+        <AppText variant="caption">
+          {product.packSize}
+          {!unavailable && product.stockState === 'low' && (
+            <AppText variant="caption" weight="semibold" color={tones.warning.text}>
+              {` · ${t('product.stock.low')}`}
+            </AppText>
+          )}
+        </AppText>
         {onOffer && <Pill label={t('product.offer')} tone="warning" style={styles.offer} />}
       </Tappable>
-      <View
-        style={[styles.buy, (sideways || compact) && styles.low, stacked ? styles.stacked : styles.inline]}
-      >
+      <View style={[styles.buy, compact && styles.low, stacked ? styles.stacked : styles.inline]}>
         <View style={styles.price}>
           <ProductPrice
             productId={productId}
@@ -81,11 +71,7 @@ export function ProductTile({ productId, width, highlight, style }: Props) {
           />
         </View>
         {unavailable ? (
-          <Pill
-            label={t(`common.unavailable.${unavailable}`)}
-            tone="error"
-            style={sideways ? styles.centred : styles.reason}
-          />
+          <Pill label={t(`common.unavailable.${unavailable}`)} tone="error" style={styles.reason} />
         ) : (
           <BasketStepper productId={productId} compact={compact} />
         )}
@@ -102,15 +88,12 @@ const styles = StyleSheet.create({
     boxShadow: shadows.card,
   },
   link: { flexGrow: 1, gap: 2 },
-  sideways: { flexDirection: 'row', gap: spacing.md },
-  beside: { flex: 1, gap: 2 },
   picture: { width: '100%', marginBottom: spacing.xs },
   name: { flexGrow: 1, minHeight: 38 },
   offer: { position: 'absolute', top: spacing.xs, left: spacing.xs },
   // As tall with a plus as with a stepper, so that adding never moves the grid.
   buy: { minHeight: sizes.target + 24, gap: 2 },
   low: { minHeight: sizes.target, marginTop: spacing.xs },
-  centred: { alignSelf: 'center' },
   inline: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   stacked: { justifyContent: 'space-between' },
   price: { flexShrink: 1 },
