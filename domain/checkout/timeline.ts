@@ -1,7 +1,7 @@
 import { isClosed } from '../orderStatus';
 import type { Order, OrderStatus } from '../wire/orders';
 
-export interface Milestone {
+interface Milestone {
   status: OrderStatus;
   /** Undefined for what is still to come. */
   at?: string;

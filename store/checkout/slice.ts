@@ -7,7 +7,7 @@ import type { CardChoice } from '@/domain/wire/payments';
 import { storePart } from '../persist';
 
 /** A tap on Pay, stored with its keys before anything is sent, and sent again until the server answers. */
-export type PendingPayment = { card: CardChoice; startedAt: number; unanswered?: boolean } & (
+type PendingPayment = { card: CardChoice; startedAt: number; unanswered?: boolean } & (
   { order: NewOrder; orderId?: undefined } | { orderId: string; retry: boolean }
 );
 

@@ -3,7 +3,7 @@ import type { OrderSummary } from '@/domain/wire/orders';
 
 export const MAX_KEPT_ORDERS = 40;
 /** A stored line takes about 250 bytes, so this is 750 KB of the 2 MB that Android allows an entry. */
-export const MAX_KEPT_LINES = 3000;
+const MAX_KEPT_LINES = 3000;
 
 /** As many of the newest orders as the device keeps in full. */
 export function withinBudget<Item extends OrderSummary>(newestFirst: readonly Item[]): Item[] {
