@@ -6,7 +6,7 @@ import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import type { ProductRow } from '@/domain/wire/catalogue';
 import type { List } from '@/domain/wire/common';
-import { apiClient, signIn } from '@/e2e/testing/session';
+import { apiCaller, signIn } from '@/e2e/testing/session';
 import { placeFirstOrder } from './machine/firstOrder';
 import { freePort } from './machine/freePort';
 import { startServerProcess } from './machine/serverProcess';
@@ -56,7 +56,7 @@ async function tryInstall(name: string, source: string) {
     writeFileSync(join(cwd, 'prices.csv'), 'sku,name,price,vat\nNEW-1,Sea salt,4.50,0%');
     execFileSync(bin, ['import', 'prices.csv', '--url', url, '--key', key], { cwd, stdio: 'inherit' });
     const find = async (query: string) =>
-      (await apiClient(url, key).get<List<ProductRow>>(`/admin/products?${query}`)).items[0];
+      (await apiCaller(url, key).get<List<ProductRow>>(`/admin/products?${query}`)).items[0];
     await download(url + (await find('q=butter'))?.imageUrls[0], /image/);
 
     const product = await find('sku=NEW-1');

@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, describe, expect, inject, test } from 'vitest';
 import { DAY_MS } from '@/domain/londonTime';
-import { apiClient, signIn } from '@/e2e/testing/session';
+import { apiCaller, signIn } from '@/e2e/testing/session';
 import { basketChange } from '../features/basket/testing/basketChange';
 import { movableClock } from '../testing/server';
 import { startDemo } from './start';
@@ -49,26 +49,26 @@ describe.skipIf(inject('postgresUrl'))('a demo with a data folder', () => {
     await demo.close();
 
     demo = await start();
-    expect(await apiClient(demo.url, accessToken).get(`/orders/${order.id}`)).toMatchObject({
+    expect(await apiCaller(demo.url, accessToken).get(`/orders/${order.id}`)).toMatchObject({
       status: 'paid',
     });
     expect(readFileSync(join(dataDir, 'operator.key'), 'utf8').trim()).toBe(operatorKey);
     expect(statSync(join(dataDir, 'operator.key')).mode & 0o077).toBe(0);
-    expect((await apiClient(demo.url, operatorKey).get('/admin/branches')).items).toHaveLength(11);
+    expect((await apiCaller(demo.url, operatorKey).get('/admin/branches')).items).toHaveLength(11);
     await demo.close();
 
     clock.advance(35 * DAY_MS);
     rmSync(join(dataDir, 'operator.key'));
     demo = await start();
     expect(await orderPeasWithSavedCard()).toMatchObject({ status: 'paid' });
-    await expect(apiClient(demo.url, operatorKey).get('/admin/branches')).rejects.toThrow('401');
-    expect((await apiClient(demo.url, demo.operatorKey).get('/admin/branches')).items).toHaveLength(11);
+    await expect(apiCaller(demo.url, operatorKey).get('/admin/branches')).rejects.toThrow('401');
+    expect((await apiCaller(demo.url, demo.operatorKey).get('/admin/branches')).items).toHaveLength(11);
   }, 180_000);
 
   test('refuses a second copy on the same folder, and carries on', async () => {
     demo ??= await start();
     await expect(start()).rejects.toMatchObject({ code: 'ELOCKED' });
-    expect(await apiClient(demo.url).get('/ready')).toEqual({ status: 'ok', demo: true });
+    expect(await apiCaller(demo.url).get('/ready')).toEqual({ status: 'ok', demo: true });
   });
 
   test('lets go of its folder when its port is taken', async () => {

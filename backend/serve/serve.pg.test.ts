@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { afterAll, expect, it, onTestFinished, vi } from 'vitest';
-import { apiClient } from '@/e2e/testing/session';
+import { apiCaller } from '@/e2e/testing/session';
 import { placeFirstOrder } from '@/scripts/machine/firstOrder';
 import { startInbox } from '@/scripts/machine/inbox';
 import { LARDER_BIN, serveLarder } from '@/scripts/machine/larder';
@@ -36,7 +36,7 @@ const env = { ...process.env, DATABASE_URL: databaseUrl, LARDER_URL: first.url }
 const larder = async (...args) =>
   (await run(process.execPath, [LARDER_BIN, ...args], { env, cwd: dir })).stdout;
 env.LARDER_OPERATOR_KEY = (await larder('key', 'create', 'office')).trim();
-const operator = apiClient(second.url, env.LARDER_OPERATOR_KEY);
+const operator = apiCaller(second.url, env.LARDER_OPERATOR_KEY);
 
 const [branch, templates] = examples('json').map((text) => JSON.parse(text));
 const { id: branchId } = await operator.post('/admin/branches', branch);
@@ -46,10 +46,10 @@ const imported = await larder('import', 'prices.csv');
 
 /** The code is asked of one copy and given to another. */
 async function orderButter(email, server = first) {
-  await apiClient(second.url).post('/auth/otp/request', { email });
+  await apiCaller(second.url).post('/auth/otp/request', { email });
   const code = await vi.waitUntil(() => inbox.codeFor(email), patiently);
-  const { accessToken } = await apiClient(server.url).post('/auth/otp/verify', { email, code });
-  const customer = apiClient(server.url, accessToken);
+  const { accessToken } = await apiCaller(server.url).post('/auth/otp/verify', { email, code });
+  const customer = apiCaller(server.url, accessToken);
   const [{ id }] = (await customer.get('/products/suggest?q=butter')).items;
   return { customer, ...(await placeFirstOrder(customer, await customer.get(`/products/${id}`))) };
 }
@@ -100,7 +100,7 @@ it('refuses a damaged price list whole, and imports its own export as no change'
 
 it("refuses the demo's passcode and a revoked key", async () => {
   const email = 'guess@example.com';
-  await expect(apiClient(first.url).post('/auth/otp/verify', { email, code: '123456' })).rejects.toThrow(
+  await expect(apiCaller(first.url).post('/auth/otp/verify', { email, code: '123456' })).rejects.toThrow(
     '400',
   );
   const key = (await larder('key', 'create', 'temp')).trim();

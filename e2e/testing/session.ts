@@ -2,7 +2,7 @@ import type { BrowserContext } from '@playwright/test';
 import { DEMO_PASSCODE, type SignInReply } from '@/domain/wire/auth';
 
 /** `api.post('/orders', body)` gives the reply's body, and throws when the server refuses. */
-export function apiClient(serverUrl: string, token?: string) {
+export function apiCaller(serverUrl: string, token?: string) {
   const call =
     (method: string) =>
     async <Reply>(path: string, body?: unknown): Promise<Reply> => {
@@ -28,11 +28,11 @@ export function apiClient(serverUrl: string, token?: string) {
 }
 
 export async function signIn(serverUrl: string, email: string) {
-  const reply = await apiClient(serverUrl).post<SignInReply>('/auth/otp/verify', {
+  const reply = await apiCaller(serverUrl).post<SignInReply>('/auth/otp/verify', {
     email,
     code: DEMO_PASSCODE,
   });
-  return { ...reply, api: apiClient(serverUrl, reply.accessToken) };
+  return { ...reply, api: apiCaller(serverUrl, reply.accessToken) };
 }
 
 /** Leaves the browser as signing in would, once, so that a later sign-out survives a reload. */

@@ -7,7 +7,7 @@ import type { ProductRow } from '@/domain/wire/catalogue';
 import type { List } from '@/domain/wire/common';
 import type { Order } from '@/domain/wire/orders';
 import type { CardSetup, CardSetupResult } from '@/domain/wire/payments';
-import type { apiClient } from '@/e2e/testing/session';
+import type { apiCaller } from '@/e2e/testing/session';
 
 const PROFILE = {
   businessName: 'Test Kitchen',
@@ -17,7 +17,7 @@ const PROFILE = {
 };
 
 /** Registers a signed-in customer, and orders two of a product for collection. `pay` uses a new card. */
-export async function placeFirstOrder(customer: ReturnType<typeof apiClient>, product: ProductRow) {
+export async function placeFirstOrder(customer: ReturnType<typeof apiCaller>, product: ProductRow) {
   await customer.patch('/me', PROFILE);
   const line = { productId: product.id, qty: 2, unitPricePence: product.unitPricePence };
   await customer.put('/basket', basketChange([line], Date.now()));

@@ -10,9 +10,12 @@ export const accountSyncer: Syncer = {
     const [customer, addresses] = await Promise.all([getCustomer(http), getAddresses(http)]);
     const { session, account } = getState();
     // What was saved while these were on their way is newer than they are.
-    if (session === before.session && !sameJson(customer, session.customer))
+    if (session.customer === before.session.customer && !sameJson(customer, session.customer))
       dispatch(customerReceived(customer));
-    if (account === before.account && !(account.loaded && sameJson(addresses, account.addresses))) {
+    if (
+      account.addresses === before.account.addresses &&
+      !(account.loaded && sameJson(addresses, account.addresses))
+    ) {
       dispatch(addressesReceived(addresses));
     }
   },

@@ -1,0 +1,5 @@
+import { ProfilePage } from '@/components/account/ProfilePage';
+
+export default function ProfileRoute() {
+  return <ProfilePage back />;
+}
