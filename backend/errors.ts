@@ -10,13 +10,16 @@ export class Refusal extends Error {
   }
 }
 
-export const badRequest = (code: string, message: string, details?: unknown) => new Refusal(400, code, message, details);
+export const badRequest = (code: string, message: string, details?: unknown) =>
+  new Refusal(400, code, message, details);
 
-export const conflict = (code: string, message: string, details?: unknown) => new Refusal(409, code, message, details);
+export const conflict = (code: string, message: string, details?: unknown) =>
+  new Refusal(409, code, message, details);
 
 export const notFound = (thing: string) => new Refusal(404, 'not_found', `That ${thing} was not found`);
 
-export const unauthorised = (message = 'Sign in again to continue') => new Refusal(401, 'unauthorised', message);
+export const unauthorised = (message = 'Sign in again to continue') =>
+  new Refusal(401, 'unauthorised', message);
 
 export function found<Value>(value: Value | undefined, thing: string): Value {
   if (value === undefined) throw notFound(thing);

@@ -9,7 +9,11 @@ pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 
 /** Connects and migrates. Copies that start together take turns. */
 export async function openPostgres(url: string): Promise<DatabaseHandle> {
-  const pool = new pg.Pool({ connectionString: url, connectionTimeoutMillis: 5000, idleTimeoutMillis: 600_000 });
+  const pool = new pg.Pool({
+    connectionString: url,
+    connectionTimeoutMillis: 5000,
+    idleTimeoutMillis: 600_000,
+  });
   // A broken connection fails its query and leaves the pool. Unheard, its error event would end the process.
   pool.on('error', () => undefined).on('connect', (client) => client.on('error', () => undefined));
 

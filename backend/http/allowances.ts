@@ -23,7 +23,8 @@ export interface Allowance {
   windowMs: number;
 }
 
-export const allowanceKey = (context: Context, { name }: Allowance, who: string) => keyedHash(context, `${name} ${who}`);
+export const allowanceKey = (context: Context, { name }: Allowance, who: string) =>
+  keyedHash(context, `${name} ${who}`);
 
 async function take(context: Context, allowance: Allowance, who: string, amount: number) {
   const now = context.now();
@@ -36,7 +37,9 @@ async function take(context: Context, allowance: Allowance, who: string, amount:
 function tooMany(waitMs: number) {
   const minutes = Math.max(1, Math.ceil(waitMs / MINUTE_MS));
   const wait = minutes === 1 ? 'a minute' : `${minutes} minutes`;
-  return new Refusal(429, 'rate_limited', `Too many attempts. Try again in ${wait}`, { retryAfterMinutes: minutes });
+  return new Refusal(429, 'rate_limited', `Too many attempts. Try again in ${wait}`, {
+    retryAfterMinutes: minutes,
+  });
 }
 
 /** Counts one use in the database, so that the limit holds over every copy of the server, and refuses past it. */
@@ -51,7 +54,10 @@ const MAX_CALLERS_REMEMBERED = 20_000;
 /** The same limit for a hot path: a copy draws a share at a time and spends it in memory. */
 export function shareAllowance(context: Context, allowance: Allowance) {
   const shareSize = Math.ceil(allowance.max / SHARES);
-  const shares = new Map<string, { left: number; expiresAt: number; exhausted: boolean; drawing?: Promise<void> }>();
+  const shares = new Map<
+    string,
+    { left: number; expiresAt: number; exhausted: boolean; drawing?: Promise<void> }
+  >();
 
   return async (who: string): Promise<void> => {
     if (shares.size > MAX_CALLERS_REMEMBERED) shares.clear();
@@ -62,7 +68,10 @@ export function shareAllowance(context: Context, allowance: Allowance) {
       if (waitMs > 0 && share.left-- > 0) return;
       if (waitMs > 0 && share.exhausted) throw tooMany(waitMs);
       await (share.drawing ??= take(context, allowance, who, shareSize)
-        .then(({ granted, expiresAt }) => void Object.assign(share, { left: granted, expiresAt, exhausted: granted < shareSize }))
+        .then(
+          ({ granted, expiresAt }) =>
+            void Object.assign(share, { left: granted, expiresAt, exhausted: granted < shareSize }),
+        )
         .finally(() => (share.drawing = undefined)));
     }
   };

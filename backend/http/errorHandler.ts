@@ -12,7 +12,11 @@ function asRefusal(error: FastifyError): Refusal | undefined {
       field: instancePath.slice(1).replaceAll('/', '.') || error.validationContext,
       message,
     }));
-    return badRequest('invalid', fields.map(({ field, message }) => `${field}: ${message}`).join('; '), fields);
+    return badRequest(
+      'invalid',
+      fields.map(({ field, message }) => `${field}: ${message}`).join('; '),
+      fields,
+    );
   }
   const status = error.statusCode ?? 500;
   if (status >= 500) return undefined;

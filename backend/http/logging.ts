@@ -22,7 +22,11 @@ export const loggerOptions = (level: string, stream?: NodeJS.WritableStream) => 
   hooks: {
     // Pino would otherwise take the line's message from the error's.
     logMethod(this: unknown, args: unknown[], method: (...given: never[]) => void) {
-      Reflect.apply(method, this, args.length === 1 && typeof args[0] === 'object' ? [args[0], 'failed'] : args);
+      Reflect.apply(
+        method,
+        this,
+        args.length === 1 && typeof args[0] === 'object' ? [args[0], 'failed'] : args,
+      );
     },
   },
 });

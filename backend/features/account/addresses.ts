@@ -17,14 +17,20 @@ const listAddresses = (db: Database, customerId: string) =>
     .orderBy(desc(addresses.isDefault), addresses.label, addresses.id);
 
 /** Runs one change, after which exactly one address is the default if there are any. */
-function changeAddresses<Result>(db: Database, customerId: string, change: (tx: Database) => Promise<Result>) {
+function changeAddresses<Result>(
+  db: Database,
+  customerId: string,
+  change: (tx: Database) => Promise<Result>,
+) {
   return db.transaction(async (tx) => {
     await lockCustomer(tx, customerId);
     const result = await change(tx);
     const all = await listAddresses(tx, customerId);
-    if (all.length > MAX_ADDRESSES) throw conflict('limit', `An account holds ${MAX_ADDRESSES} addresses. Remove one first`);
+    if (all.length > MAX_ADDRESSES)
+      throw conflict('limit', `An account holds ${MAX_ADDRESSES} addresses. Remove one first`);
     const [first] = all;
-    if (first && !first.isDefault) await tx.update(addresses).set({ isDefault: true }).where(eq(addresses.id, first.id));
+    if (first && !first.isDefault)
+      await tx.update(addresses).set({ isDefault: true }).where(eq(addresses.id, first.id));
     return result;
   });
 }
@@ -48,7 +54,12 @@ async function saveAddress(db: Database, customerId: string, id: string, input: 
 export const addressRoutes: Routes = (api, { db }) => {
   api.get(
     '/addresses',
-    { schema: { summary: 'List delivery addresses, the default first', response: { 200: listOf(addressSchema) } } },
+    {
+      schema: {
+        summary: 'List delivery addresses, the default first',
+        response: { 200: listOf(addressSchema) },
+      },
+    },
     async (request) => ({ items: await listAddresses(db, request.customerId) }),
   );
 
@@ -59,7 +70,13 @@ export const addressRoutes: Routes = (api, { db }) => {
 
   api.put(
     '/addresses/:id',
-    { schema: { summary: 'Change an address, or add it under this id, which is safe to repeat', params: idParamsSchema, ...saving } },
+    {
+      schema: {
+        summary: 'Change an address, or add it under this id, which is safe to repeat',
+        params: idParamsSchema,
+        ...saving,
+      },
+    },
     ({ customerId, params, body }) => saveAddress(db, customerId, params.id, body),
   );
 

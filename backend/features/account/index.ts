@@ -10,22 +10,37 @@ export const accountFeature = (allFeatures: () => Feature[]): Feature => ({
     const { db } = context;
     const response = { 200: customerSchema };
 
-    api.get('/me', { schema: { summary: 'Read the account', response } }, (request) => readCustomer(db, request.customerId));
+    api.get('/me', { schema: { summary: 'Read the account', response } }, (request) =>
+      readCustomer(db, request.customerId),
+    );
 
     api.patch(
       '/me',
-      { schema: { summary: 'Register, or change the profile and settings', body: customerChangeSchema, response } },
+      {
+        schema: {
+          summary: 'Register, or change the profile and settings',
+          body: customerChangeSchema,
+          response,
+        },
+      },
       (request) => changeCustomer(db, request.customerId, request.body),
     );
 
-    api.delete('/me', { schema: { summary: "Delete the customer's data" } }, async ({ customerId }, reply) => {
-      await db.transaction(async (tx) => {
-        await lockCustomer(tx, customerId);
-        await tx.update(customers).set({ deletionRequestedAt: context.now() }).where(eq(customers.id, customerId));
-        for (const feature of allFeatures()) await feature.forgetCustomer?.(tx, customerId, context);
-      });
-      return reply.code(204).send();
-    });
+    api.delete(
+      '/me',
+      { schema: { summary: "Delete the customer's data" } },
+      async ({ customerId }, reply) => {
+        await db.transaction(async (tx) => {
+          await lockCustomer(tx, customerId);
+          await tx
+            .update(customers)
+            .set({ deletionRequestedAt: context.now() })
+            .where(eq(customers.id, customerId));
+          for (const feature of allFeatures()) await feature.forgetCustomer?.(tx, customerId, context);
+        });
+        return reply.code(204).send();
+      },
+    );
 
     addressRoutes(api, context);
   },

@@ -13,8 +13,15 @@ export const serveAssociationFiles: Routes = (app, { settings }) => {
     const { packageName, fingerprints } = found(settings.androidApp, 'file');
     return [
       {
-        relation: ['delegate_permission/common.handle_all_urls', 'delegate_permission/common.get_login_creds'],
-        target: { namespace: 'android_app', package_name: packageName, sha256_cert_fingerprints: fingerprints },
+        relation: [
+          'delegate_permission/common.handle_all_urls',
+          'delegate_permission/common.get_login_creds',
+        ],
+        target: {
+          namespace: 'android_app',
+          package_name: packageName,
+          sha256_cert_fingerprints: fingerprints,
+        },
       },
     ];
   });

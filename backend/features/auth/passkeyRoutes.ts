@@ -17,7 +17,10 @@ const CHALLENGE_MS = 5 * MINUTE_MS;
 const MAX_PASSKEYS = 20;
 const CHALLENGES = { name: 'passkey challenges', max: 60, windowMs: 15 * MINUTE_MS };
 
-const encoded = z.string().max(20_000).regex(/^[\w-]*$/);
+const encoded = z
+  .string()
+  .max(20_000)
+  .regex(/^[\w-]*$/);
 const credentialOf = <Shape extends z.ZodRawShape>(response: Shape) =>
   z.object({
     id: encoded,
@@ -28,7 +31,11 @@ const credentialOf = <Shape extends z.ZodRawShape>(response: Shape) =>
 
 const hostOf = ({ settings }: Context) => new URL(settings.publicUrl).hostname;
 
-async function remember<Options extends { challenge: string }>(context: Context, caller: string, options: Options) {
+async function remember<Options extends { challenge: string }>(
+  context: Context,
+  caller: string,
+  options: Options,
+) {
   await spendAllowance(context, CHALLENGES, caller);
   const expiresAt = new Date(context.now().getTime() + CHALLENGE_MS);
   await context.db.insert(passkeyChallenges).values({ challenge: options.challenge, expiresAt });
@@ -37,15 +44,22 @@ async function remember<Options extends { challenge: string }>(context: Context,
 
 function expectations(context: Context) {
   const androidOrigins = (context.settings.androidApp?.fingerprints ?? []).map(
-    (fingerprint) => `android:apk-key-hash:${Buffer.from(fingerprint.replaceAll(':', ''), 'hex').toString('base64url')}`,
+    (fingerprint) =>
+      `android:apk-key-hash:${Buffer.from(fingerprint.replaceAll(':', ''), 'hex').toString('base64url')}`,
   );
   return {
     expectedRPID: hostOf(context),
-    expectedOrigin: [new URL(context.settings.publicUrl).origin, `https://${hostOf(context)}`, ...androidOrigins],
+    expectedOrigin: [
+      new URL(context.settings.publicUrl).origin,
+      `https://${hostOf(context)}`,
+      ...androidOrigins,
+    ],
     async expectedChallenge(challenge: string) {
       const used = await context.db
         .delete(passkeyChallenges)
-        .where(and(eq(passkeyChallenges.challenge, challenge), gt(passkeyChallenges.expiresAt, context.now())))
+        .where(
+          and(eq(passkeyChallenges.challenge, challenge), gt(passkeyChallenges.expiresAt, context.now())),
+        )
         .returning();
       return used.length > 0;
     },
@@ -57,11 +71,18 @@ function refuse(): never {
 }
 
 export const passkeySignInRoutes: Routes = (api, context) => {
-  api.post('/auth/passkey/request', { schema: { summary: 'Get the options for a passkey sign-in' } }, async (request) => {
-    const { generateAuthenticationOptions } = await webAuthn();
-    const options = await generateAuthenticationOptions({ rpID: hostOf(context), userVerification: 'required' });
-    return remember(context, request.ip, options);
-  });
+  api.post(
+    '/auth/passkey/request',
+    { schema: { summary: 'Get the options for a passkey sign-in' } },
+    async (request) => {
+      const { generateAuthenticationOptions } = await webAuthn();
+      const options = await generateAuthenticationOptions({
+        rpID: hostOf(context),
+        userVerification: 'required',
+      });
+      return remember(context, request.ip, options);
+    },
+  );
 
   api.post(
     '/auth/passkey/verify',
@@ -73,15 +94,25 @@ export const passkeySignInRoutes: Routes = (api, context) => {
       },
     },
     async ({ body }) => {
-      const [passkey = refuse()] = await context.db.select().from(passkeys).where(eq(passkeys.credentialId, body.id));
+      const [passkey = refuse()] = await context.db
+        .select()
+        .from(passkeys)
+        .where(eq(passkeys.credentialId, body.id));
       const { verifyAuthenticationResponse } = await webAuthn();
       const { verified, authenticationInfo } = await verifyAuthenticationResponse({
         ...expectations(context),
         response: { ...body, clientExtensionResults: {} },
-        credential: { id: body.id, publicKey: Buffer.from(passkey.publicKey, 'base64url'), counter: passkey.counter },
+        credential: {
+          id: body.id,
+          publicKey: Buffer.from(passkey.publicKey, 'base64url'),
+          counter: passkey.counter,
+        },
       }).catch(refuse);
       if (!verified) refuse();
-      await context.db.update(passkeys).set({ counter: authenticationInfo.newCounter }).where(eq(passkeys.id, passkey.id));
+      await context.db
+        .update(passkeys)
+        .set({ counter: authenticationInfo.newCounter })
+        .where(eq(passkeys.id, passkey.id));
       const customer = await readCustomer(context.db, passkey.customerId);
       return { ...(await startSession(context, customer.id)), customer };
     },
@@ -93,28 +124,38 @@ export const passkeyAccountRoutes: Routes = (api, context) => {
   const ownedBy = (customerId: string) =>
     db.select().from(passkeys).where(eq(passkeys.customerId, customerId)).orderBy(passkeys.createdAt);
   const list = async (customerId: string) => ({
-    items: (await ownedBy(customerId)).map(({ id, createdAt }) => ({ id, createdAt: createdAt.toISOString() })),
+    items: (await ownedBy(customerId)).map(({ id, createdAt }) => ({
+      id,
+      createdAt: createdAt.toISOString(),
+    })),
   });
   const response = { 200: listOf(passkeySchema) };
 
-  api.get('/me/passkeys', { schema: { summary: 'List passkeys', response } }, (request) => list(request.customerId));
+  api.get('/me/passkeys', { schema: { summary: 'List passkeys', response } }, (request) =>
+    list(request.customerId),
+  );
 
-  api.post('/me/passkeys/request', { schema: { summary: 'Get the options for a new passkey' } }, async (request) => {
-    const existing = await ownedBy(request.customerId);
-    if (existing.length >= MAX_PASSKEYS) throw conflict('limit', `An account holds ${MAX_PASSKEYS} passkeys. Remove one first`);
-    const customer = await readCustomer(db, request.customerId);
-    const { generateRegistrationOptions } = await webAuthn();
-    const options = await generateRegistrationOptions({
-      rpName: 'Larder',
-      rpID: hostOf(context),
-      userID: Buffer.from(customer.id),
-      userName: customer.email ?? '',
-      userDisplayName: customer.businessName ?? '',
-      excludeCredentials: existing.map(({ credentialId }) => ({ id: credentialId })),
-      authenticatorSelection: { residentKey: 'required', userVerification: 'required' },
-    });
-    return remember(context, request.ip, options);
-  });
+  api.post(
+    '/me/passkeys/request',
+    { schema: { summary: 'Get the options for a new passkey' } },
+    async (request) => {
+      const existing = await ownedBy(request.customerId);
+      if (existing.length >= MAX_PASSKEYS)
+        throw conflict('limit', `An account holds ${MAX_PASSKEYS} passkeys. Remove one first`);
+      const customer = await readCustomer(db, request.customerId);
+      const { generateRegistrationOptions } = await webAuthn();
+      const options = await generateRegistrationOptions({
+        rpName: 'Larder',
+        rpID: hostOf(context),
+        userID: Buffer.from(customer.id),
+        userName: customer.email ?? '',
+        userDisplayName: customer.businessName ?? '',
+        excludeCredentials: existing.map(({ credentialId }) => ({ id: credentialId })),
+        authenticatorSelection: { residentKey: 'required', userVerification: 'required' },
+      });
+      return remember(context, request.ip, options);
+    },
+  );
 
   api.post(
     '/me/passkeys',
@@ -128,7 +169,13 @@ export const passkeyAccountRoutes: Routes = (api, context) => {
       const { id: credentialId, publicKey, counter } = registrationInfo.credential;
       const added = await db
         .insert(passkeys)
-        .values({ customerId, credentialId, counter, publicKey: Buffer.from(publicKey).toString('base64url'), createdAt: context.now() })
+        .values({
+          customerId,
+          credentialId,
+          counter,
+          publicKey: Buffer.from(publicKey).toString('base64url'),
+          createdAt: context.now(),
+        })
         .onConflictDoNothing()
         .returning();
       if (added.length === 0) refuse();

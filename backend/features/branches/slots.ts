@@ -41,7 +41,12 @@ export function generateSlots(db: Database, now: Date, branchId: string): Promis
         const { start, end } = londonSpan(day, starts, ends);
         // When the clocks go forward, a slot in the lost hour has no length or repeats another.
         if (end <= start) continue;
-        plan.set(`${fulfilment} ${start} ${end}`, { fulfilment, starts_at: new Date(start), ends_at: new Date(end), capacity });
+        plan.set(`${fulfilment} ${start} ${end}`, {
+          fulfilment,
+          starts_at: new Date(start),
+          ends_at: new Date(end),
+          capacity,
+        });
       }
     }
     await applyPlan(tx, branchId, now, new Date(londonInstant(tomorrow)), JSON.stringify([...plan.values()]));
@@ -52,7 +57,11 @@ export async function generateAllSlots(db: Database, now: Date): Promise<void> {
   for (const { id } of await db.select({ id: branches.id }).from(branches)) await generateSlots(db, now, id);
 }
 
-export async function listOpenSlots(db: Database, now: Date, { branchId, fulfilment }: SlotQuery): Promise<Slot[]> {
+export async function listOpenSlots(
+  db: Database,
+  now: Date,
+  { branchId, fulfilment }: SlotQuery,
+): Promise<Slot[]> {
   const { from, until } = bookingWindow(now.getTime());
   const rows = await db
     .select()
@@ -68,5 +77,9 @@ export async function listOpenSlots(db: Database, now: Date, { branchId, fulfilm
       ),
     )
     .orderBy(slots.startsAt);
-  return rows.map(({ startsAt, endsAt, withdrawnAt, ...slot }) => ({ ...slot, start: startsAt.toISOString(), end: endsAt.toISOString() }));
+  return rows.map(({ startsAt, endsAt, withdrawnAt, ...slot }) => ({
+    ...slot,
+    start: startsAt.toISOString(),
+    end: endsAt.toISOString(),
+  }));
 }

@@ -101,16 +101,14 @@ describe('suggestions', () => {
     const [, grated] = await addProducts(db, [{ name: 'Mozzarella' }, { name: 'Grated mozzarella' }]);
     const regular = await api.newCustomer();
     const at = api.clock.now();
-    await db
-      .insert(favourites)
-      .values({
-        customerId: regular.id,
-        productId: grated.id,
-        defaultQty: 1,
-        position: 0,
-        addedAt: at,
-        updatedAt: at,
-      });
+    await db.insert(favourites).values({
+      customerId: regular.id,
+      productId: grated.id,
+      defaultQty: 1,
+      position: 0,
+      addedAt: at,
+      updatedAt: at,
+    });
 
     expect(await names('/products/suggest?q=mozarella', regular)).toEqual([
       'Grated mozzarella',
