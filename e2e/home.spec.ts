@@ -126,7 +126,8 @@ for (const reducedMotion of ['no-preference', 'reduce']) {
     customer,
   }) => {
     await page.emulateMedia({ reducedMotion });
-    await page.goto('/');
+    // The offers are reordered, and the carousel restarts, until the first sync has ended.
+    await page.goto('/', { waitUntil: 'networkidle' });
     await expect(page.getByText(customer.businessName)).toBeVisible();
     const carousel = region(page, 'Promotions');
     const banner = carousel.getByRole('link');
