@@ -7,6 +7,7 @@ import { RootStack } from '@/components/navigation/RootStack';
 import { NoticeLayer } from '@/components/ui/NoticeLayer';
 import { useAppFonts } from '@/hooks/useAppFonts';
 import { keepAppShell } from '@/services/device/appShell';
+import { startSyncing } from '@/store';
 
 export { CrashScreen as ErrorBoundary } from '@/components/navigation/CrashScreen';
 
@@ -18,6 +19,9 @@ void SplashScreen.preventAutoHideAsync();
 export default function RootLayout() {
   const fontsSettled = useAppFonts();
   useEffect(keepAppShell, []);
+  useEffect(() => {
+    if (fontsSettled) void startSyncing();
+  }, [fontsSettled]);
   return (
     <GestureHandlerRootView>
       <StatusBar style="light" />

@@ -16,8 +16,11 @@ const { store, persistor, restored, setOffline, resume, pause } = createStore({
     showNotice({ title: t('account.storageFull'), detail: t('account.storageFullHint'), tone: 'error' }),
 });
 
-void restored.then(() => {
-  keepCatalogue(store);
+void restored.then(() => keepCatalogue(store));
+
+/** Call once the screens are up, so that they see what changed while the app was closed. */
+export async function startSyncing() {
+  await restored;
   resume();
   void store.dispatch(describeServer());
   watchActivity({
@@ -28,6 +31,6 @@ void restored.then(() => {
       void persistor.flush();
     },
   });
-});
+}
 
 export { persistor, store };
