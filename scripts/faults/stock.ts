@@ -1,4 +1,3 @@
-import type { Context } from '@/backend/context';
 import { onlyRow, type Database } from '@/backend/db/database';
 import { branches, slotTemplates } from '@/backend/db/schema/branches';
 import { categories, products } from '@/backend/db/schema/catalogue';
@@ -48,7 +47,7 @@ export async function stockShop(db: Database, secret: string, orderCount: number
     authSubject: `buyer${index}@example.com`,
     createdAt: new Date(),
   }));
-  const signer = { db, now: () => new Date(), settings: { secret } } as Context;
+  const signer = { db, now: () => new Date(), settings: { secret } };
   const buyers = await db.insert(customers).values(people).returning();
 
   return {

@@ -10,12 +10,21 @@ import { isRoot, postgresBinDir } from './programs';
 
 const idOfNobody = (flag: string) => Number(execFileSync('id', [flag, 'nobody']));
 
+export async function queryOnce<Row extends object>(databaseUrl: string, sql: string) {
+  const client = new pg.Client(databaseUrl);
+  await client.connect();
+  return (await client.query<Row>(sql).finally(() => client.end())).rows;
+}
+
 /** Makes an empty database on a server and returns its address. */
 export async function createDatabase(serverUrl: string, name = `test_${randomUUID().replaceAll('-', '')}`) {
-  const client = new pg.Client(serverUrl);
-  await client.connect();
-  await client.query(`create database ${pg.escapeIdentifier(name)}`).finally(() => client.end());
+  await queryOnce(serverUrl, `create database ${pg.escapeIdentifier(name)}`);
   return new URL(name, serverUrl).href;
+}
+
+export async function recreateDatabase(serverUrl: string, name: string) {
+  await queryOnce(serverUrl, `drop database if exists ${pg.escapeIdentifier(name)}`);
+  return createDatabase(serverUrl, name);
 }
 
 /** A PostgreSQL server of our own on loopback. Its folder is thrown away on `stop`, unless `keepIn` names one. */

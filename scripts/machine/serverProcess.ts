@@ -1,6 +1,6 @@
-import { spawn } from 'node:child_process';
+import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { closeSync, openSync, readFileSync } from 'node:fs';
+import { closeSync, existsSync, openSync, readFileSync } from 'node:fs';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 interface Launch {
@@ -12,6 +12,15 @@ interface Launch {
   logFile: string;
   env?: Record<string, string>;
   cwd?: string;
+}
+
+/** The most that has been resident. Only Linux keeps that, so elsewhere it is what is resident now. */
+function peakMemoryMb(pid: string) {
+  const status = `/proc/${pid}/status`;
+  const kb = existsSync(status)
+    ? /VmHWM:\s*(\d+)/.exec(readFileSync(status, 'utf8'))?.[1]
+    : execFileSync('ps', ['-o', 'rss=', '-p', pid], { encoding: 'utf8' });
+  return Math.round(Number(kb) / 1024);
 }
 
 /** Runs a server in a process of its own, which ends with this one at the latest. */
@@ -37,6 +46,7 @@ export async function startServerProcess({ args, probeUrl, logFile, env, cwd }: 
   }
   return {
     pid: child.pid,
+    peakMemoryMb: () => peakMemoryMb(String(child.pid)),
     async stop(signal: NodeJS.Signals = 'SIGTERM') {
       child.kill(signal);
       await exited;

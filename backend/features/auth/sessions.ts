@@ -1,10 +1,11 @@
 import { createHash, randomBytes, webcrypto } from 'node:crypto';
 import { and, eq, gt } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
-import { jwtVerify, SignJWT } from 'jose';
+import { jwtVerify, SignJWT, type JWTPayload } from 'jose';
+import { LruMap } from 'toad-cache';
 import { DAY_MS, MINUTE_MS } from '@/domain/londonTime';
 import type { Tokens } from '@/domain/wire/auth';
-import type { Context, Routes } from '../../context';
+import type { Context, Routes, Settings } from '../../context';
 import { onlyRow, statement } from '../../db/database';
 import { sessions } from '../../db/schema/auth';
 import { Refusal, unauthorised } from '../../errors';
@@ -17,6 +18,7 @@ declare module 'fastify' {
 
 const ACCESS_MS = 15 * MINUTE_MS;
 const IDLE_SESSION_MS = 90 * DAY_MS;
+const TOKENS_REMEMBERED = 10_000;
 
 export const bearerOf = (request: FastifyRequest) =>
   /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
@@ -24,15 +26,17 @@ export const bearerOf = (request: FastifyRequest) =>
 /** Enough for a long random token, which cannot be guessed from its hash. */
 export const tokenHash = (token: string) => createHash('sha256').update(token).digest('base64url');
 
-const signingKey = ({ settings }: Context) =>
+type Issuer = Pick<Context, 'db' | 'now'> & { settings: Pick<Settings, 'secret'> };
+
+const signingKey = ({ settings }: Issuer) =>
   webcrypto.subtle.importKey('raw', Buffer.from(settings.secret), { name: 'HMAC', hash: 'SHA-256' }, false, [
     'sign',
     'verify',
   ]);
 
-const fromNow = ({ now }: Context, ms: number) => new Date(now().getTime() + ms);
+const fromNow = ({ now }: Issuer, ms: number) => new Date(now().getTime() + ms);
 
-async function accessTokenFor(context: Context, sessionId: string) {
+async function accessTokenFor(context: Issuer, sessionId: string) {
   return new SignJWT()
     .setProtectedHeader({ alg: 'HS256' })
     .setSubject(sessionId)
@@ -40,7 +44,7 @@ async function accessTokenFor(context: Context, sessionId: string) {
     .sign(await signingKey(context));
 }
 
-export async function startSession(context: Context, customerId: string): Promise<Tokens> {
+export async function startSession(context: Issuer, customerId: string): Promise<Tokens> {
   const refreshToken = randomBytes(32).toString('base64url');
   const session = await context.db
     .insert(sessions)
@@ -73,16 +77,32 @@ const sessionOwner = statement<{ customerId: string }>(
   'select customer_id as "customerId" from sessions where id = $1 and customer_id is not null',
 );
 
+/** Checks each token's signature once, since WebCrypto does that on another thread and costs more than a query. */
+function tokenReader(context: Context) {
+  const key = signingKey(context);
+  const verified = new LruMap<JWTPayload>(TOKENS_REMEMBERED);
+
+  return async (token: string) => {
+    const currentDate = context.now();
+    const known = verified.get(token);
+    if (known?.exp && currentDate.getTime() < known.exp * 1000) return known;
+    const { payload } = await jwtVerify(token, await key, { algorithms: ['HS256'], currentDate }).catch(
+      () => {
+        throw unauthorised();
+      },
+    );
+    verified.set(token, payload);
+    return payload;
+  };
+}
+
 /** Looks the session up on every request, so that signing out or deleting the account takes effect at once. */
 export const guardCustomer: Routes = (api, context) => {
-  const key = signingKey(context);
+  const readToken = tokenReader(context);
   api.decorateRequest('customerId', '');
   api.addHook('onRequest', async (request) => {
-    const options = { algorithms: ['HS256'], currentDate: context.now() };
-    const { payload } = await jwtVerify(bearerOf(request), await key, options).catch(() => {
-      throw unauthorised();
-    });
-    const [session] = await sessionOwner(context.db, payload.sub);
+    const { sub } = await readToken(bearerOf(request));
+    const [session] = await sessionOwner(context.db, sub);
     if (!session) throw unauthorised();
     request.customerId = session.customerId;
   });
