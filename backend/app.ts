@@ -4,7 +4,7 @@ import etag from '@fastify/etag';
 import helmet from '@fastify/helmet';
 import { sql } from 'drizzle-orm';
 import Fastify, { LogController } from 'fastify';
-import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { MINUTE_MS } from '@/domain/londonTime';
 import { healthSchema, SERVER_TIME_HEADER } from '@/domain/wire/auth';
 import type { Api, Context, Routes } from './context';
@@ -17,6 +17,7 @@ import { shareAllowance } from './http/allowances';
 import { documentScope, publishApiDocs } from './http/apiDocs';
 import { replyToError } from './http/errorHandler';
 import { loggerOptions } from './http/logging';
+import { checkRequest, writeReply } from './http/schemaCompilers';
 import { serveWebApp } from './http/webApp';
 
 export type Dependencies = Omit<Context, 'log'> & { logStream?: NodeJS.WritableStream };
@@ -85,10 +86,7 @@ export async function createApp({
   }).withTypeProvider<ZodTypeProvider>();
   const context = { ...dependencies, log: app.log };
 
-  app
-    .setValidatorCompiler(validatorCompiler)
-    .setSerializerCompiler(serializerCompiler)
-    .setErrorHandler(replyToError);
+  app.setValidatorCompiler(checkRequest).setSerializerCompiler(writeReply).setErrorHandler(replyToError);
   // The route's pattern stands in for the address, whose query may hold what a customer typed.
   app.addHook('onResponse', ({ log, method, routeOptions }, reply, done) => {
     log.info(

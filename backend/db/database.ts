@@ -11,6 +11,9 @@ export interface DatabaseHandle {
 /**
  * Raw SQL that PostgreSQL plans once per connection, for paths where building a query costs more than running it.
  * Timestamps come back as text. Send JSON as a string, cast with `$1::text::jsonb`, which both drivers treat alike.
+ *
+ * It is sent at once, so in a transaction those started together in one `Promise.all` run in the order written and
+ * share a round trip. Give each branch one statement: a second could be sent after another branch had rolled back.
  */
 export function statement<Row>(name: string, sql: string) {
   return async (db: Database, ...params: unknown[]): Promise<Row[]> => {

@@ -1,4 +1,5 @@
 import { createHmac } from 'node:crypto';
+import { LruMap } from 'toad-cache';
 import { MINUTE_MS } from '@/domain/londonTime';
 import type { Context } from '../context';
 import { onlyRow, statement } from '../db/database';
@@ -54,13 +55,11 @@ const MAX_CALLERS_REMEMBERED = 20_000;
 /** The same limit for a hot path: a copy draws a share at a time and spends it in memory. */
 export function shareAllowance(context: Context, allowance: Allowance) {
   const shareSize = Math.ceil(allowance.max / SHARES);
-  const shares = new Map<
-    string,
-    { left: number; expiresAt: number; exhausted: boolean; drawing?: Promise<void> }
-  >();
+  const shares = new LruMap<{ left: number; expiresAt: number; exhausted: boolean; drawing?: Promise<void> }>(
+    MAX_CALLERS_REMEMBERED,
+  );
 
   return async (who: string): Promise<void> => {
-    if (shares.size > MAX_CALLERS_REMEMBERED) shares.clear();
     const share = shares.get(who) ?? { left: 0, expiresAt: 0, exhausted: false };
     shares.set(who, share);
     for (;;) {

@@ -1,7 +1,7 @@
-import { and, eq, isNull } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Customer, CustomerChange } from '@/domain/wire/account';
 import type { Context } from '../../context';
-import { onlyRow, type Database } from '../../db/database';
+import { onlyRow, statement, type Database } from '../../db/database';
 import { branches } from '../../db/schema/branches';
 import { customers } from '../../db/schema/customers';
 import { found, unauthorised } from '../../errors';
@@ -28,26 +28,25 @@ export async function customerWithEmail({ db, now }: Context, email: string): Pr
   return toCustomer(onlyRow(rows));
 }
 
+const selectForChange = statement(
+  'lock_customer',
+  'select id from customers where id = $1 and deletion_requested_at is null for no key update',
+);
+
 /** Makes this customer's other changes wait for the transaction, and refuses one that lost a race with deletion. */
-export async function lockCustomer(tx: Database, id: string): Promise<CustomerRow> {
-  const [customer] = await tx
-    .select()
-    .from(customers)
-    .where(and(eq(customers.id, id), isNull(customers.deletionRequestedAt)))
-    .for('no key update');
+export async function lockCustomer(tx: Database, id: string): Promise<void> {
+  const [customer] = await selectForChange(tx, id);
   if (!customer) throw unauthorised();
-  return customer;
 }
 
 export function changeCustomer(db: Database, id: string, change: CustomerChange): Promise<Customer> {
   return db.transaction(async (tx) => {
-    const customer = await lockCustomer(tx, id);
+    await lockCustomer(tx, id);
     if (change.defaultBranchId) {
       const [branch] = await tx.select().from(branches).where(eq(branches.id, change.defaultBranchId));
       found(branch, 'branch');
     }
-    const changed = { ...customer, ...change };
-    await tx.update(customers).set(changed).where(eq(customers.id, id));
-    return toCustomer(changed);
+    if (Object.keys(change).length > 0) await tx.update(customers).set(change).where(eq(customers.id, id));
+    return readCustomer(tx, id);
   });
 }

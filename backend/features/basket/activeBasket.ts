@@ -23,13 +23,12 @@ const selectStored = statement<Stored>(
         select product_id as "productId", qty, position, seen_price_pence as "seenPricePence",
           added_at as "addedAt", updated_at as "updatedAt", device_id as "deviceId",
           ordered_at as "orderedAt", ordered_qty as "orderedQty", left_over as "leftOver"
-        from basket_lines where basket_id = b.id and (qty > 0 or product_id = any(edited.ids))
+        from basket_lines where basket_id = b.id and (qty > 0 or product_id in (select unnest($2::uuid[])))
       ) line) as lines,
      (select coalesce(json_agg(product), '[]') from (
-        select id, active, stock_state as "stockState" from products where id = any(edited.ids)
+        select id, active, stock_state as "stockState" from products where id = any($2::uuid[])
       ) product) as products
-   from (select string_to_array($2, ',')::uuid[] as ids) edited
-   left join baskets b on b.customer_id = $1 and b.is_active`,
+   from (select) always left join baskets b on b.customer_id = $1 and b.is_active`,
 );
 
 /** Returns no row, and writes nothing, when the basket is no longer at the version that was read. */
@@ -71,7 +70,7 @@ function toBasket(lines: KeptLine[], updatedAt: number): Basket {
 }
 
 export async function readBasket(db: Database, customerId: string): Promise<Basket> {
-  const { lines, updatedAt } = onlyRow(await selectStored(db, customerId, ''));
+  const { lines, updatedAt } = onlyRow(await selectStored(db, customerId, []));
   return toBasket(lines, updatedAt);
 }
 
@@ -82,7 +81,7 @@ export async function changeBasket(
   change: BasketChange,
   now: Date,
 ): Promise<ChangedBasket> {
-  const editedIds = change.edits.map((edit) => edit.productId).join();
+  const editedIds = change.edits.map((edit) => edit.productId);
   const sentSeq = Math.max(0, ...change.edits.map((edit) => edit.seq));
 
   for (;;) {

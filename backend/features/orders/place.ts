@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { PAYMENT_WINDOW_MS } from '@/domain/orderStatus';
 import { prefixCovers } from '@/domain/postcodes';
 import { lineVatPence } from '@/domain/pricing';
@@ -9,6 +10,7 @@ import { onlyRow, statement } from '../../db/database';
 import { badRequest, notFound } from '../../errors';
 import { lockCustomer } from '../account/customers';
 import { readLinesToOrder } from '../basket/ordering';
+import { readOwnOrder } from './read';
 import { refuse } from './refusals';
 import { requestHash } from './requestHash';
 import { priceAsReviewed } from './review';
@@ -32,16 +34,16 @@ const selectCircumstances = statement<Circumstances>(
      (select b.delivery_postcode_prefixes from slots s join branches b on b.id = s.branch_id where s.id = $4) as prefixes`,
 );
 
-const insertOrder = statement<{ id: string }>(
+const insertOrder = statement(
   'insert_order',
   `with placed as (
-     insert into orders (customer_id, status, fulfilment, branch_id, slot_id, slot_start, slot_end, address_id, address,
+     insert into orders (id, customer_id, status, fulfilment, branch_id, slot_id, slot_start, slot_end, address_id, address,
        line_count, subtotal_pence, discount_pence, vat_pence, delivery_pence, total_pence, pay_by, idempotency_key,
        request_hash, created_at)
-     select o."customerId", 'placed', s.fulfilment, s.branch_id, s.id, s.starts_at, s.ends_at, o."addressId", o.address,
+     select o.id, o."customerId", 'placed', s.fulfilment, s.branch_id, s.id, s.starts_at, s.ends_at, o."addressId", o.address,
        o."lineCount", o."subtotalPence", o."discountPence", o."vatPence", o."deliveryPence", o."totalPence", o."payBy",
        o."idempotencyKey", o.hash, $4
-     from slots s, json_to_record($2::text::json) as o("customerId" uuid, "addressId" uuid, address jsonb,
+     from slots s, json_to_record($2::text::json) as o(id uuid, "customerId" uuid, "addressId" uuid, address jsonb,
        "lineCount" int, "subtotalPence" bigint, "discountPence" bigint, "vatPence" bigint, "deliveryPence" bigint,
        "totalPence" bigint, "payBy" timestamptz, "idempotencyKey" uuid, hash text)
      where s.id = $1
@@ -52,7 +54,7 @@ const insertOrder = statement<{ id: string }>(
      select placed.id, l.* from placed, json_to_recordset($3::text::json) as l(position int, "productId" uuid, name text,
        sku text, "packSize" text, qty int, "listPricePence" int, "unitPricePence" int, "vatRate" float8, "vatPence" bigint)
    )
-   insert into order_events (order_id, status, at) select id, 'placed', $4 from placed returning order_id as id`,
+   insert into order_events (order_id, status, at) select id, 'placed', $4 from placed`,
 );
 
 // Given back by `moveOrder`, when the order is cancelled.
@@ -71,14 +73,16 @@ export function placeOrder(context: Context, customerId: string, request: NewOrd
   const hash = requestHash(request);
 
   return context.db.transaction(async (tx) => {
-    await lockCustomer(tx, customerId);
     const now = context.now();
-    const { earlier, unpaidId, address, prefixes } = onlyRow(
-      await selectCircumstances(tx, customerId, idempotencyKey, addressId, slotId),
-    );
+    const [, circumstances, basket] = await Promise.all([
+      lockCustomer(tx, customerId),
+      selectCircumstances(tx, customerId, idempotencyKey, addressId, slotId),
+      readLinesToOrder(tx, customerId, now),
+    ]);
+    const { earlier, unpaidId, address, prefixes } = onlyRow(circumstances);
     if (earlier) {
       if (earlier.hash !== hash) throw refuse('key_reused');
-      return { orderId: earlier.id, repeated: true };
+      return { order: await readOwnOrder(tx, customerId, earlier.id), repeated: true };
     }
     if (addressId && !address) throw notFound('address');
     if (unpaidId) throw refuse('unpaid_order', { orderId: unpaidId });
@@ -86,12 +90,12 @@ export function placeOrder(context: Context, customerId: string, request: NewOrd
     if (address && !prefixes.some((prefix) => prefixCovers(prefix, address.postcode)))
       throw refuse('no_delivery');
 
-    const basket = await readLinesToOrder(tx, customerId, now);
     const totals = priceAsReviewed(basket, request);
     const lines = basket.map((line, position) => ({ ...line, position, vatPence: lineVatPence(line) }));
     const payBy = new Date(now.getTime() + PAYMENT_WINDOW_MS);
-    const order = {
+    const row = {
       ...totals,
+      id: randomUUID(),
       customerId,
       addressId,
       address,
@@ -100,12 +104,14 @@ export function placeOrder(context: Context, customerId: string, request: NewOrd
       idempotencyKey,
       hash,
     };
-    const { id } = onlyRow(await insertOrder(tx, slotId, JSON.stringify(order), JSON.stringify(lines), now));
-
-    // Last, because everyone who wants this slot waits from here until the commit.
     const { from, until } = bookingWindow(now.getTime());
-    const held = await holdPlace(tx, slotId, fulfilment, new Date(from), new Date(until));
+    const [, order, held] = await Promise.all([
+      insertOrder(tx, slotId, JSON.stringify(row), JSON.stringify(lines), now),
+      readOwnOrder(tx, customerId, row.id),
+      // Last, because everyone who wants this slot waits from here until the commit.
+      holdPlace(tx, slotId, fulfilment, new Date(from), new Date(until)),
+    ]);
     if (held.length === 0) throw refuse('slot_unavailable');
-    return { orderId: id, repeated: false };
+    return { order, repeated: false };
   });
 }

@@ -36,9 +36,8 @@ export const orderRoutes: Routes = (api, context) => {
       },
     },
     async ({ customerId, body }, reply) => {
-      const { orderId, repeated } = await placeOrder(context, customerId, body);
-      reply.code(repeated ? 200 : 201);
-      return readOwnOrder(db, customerId, orderId);
+      const { order, repeated } = await placeOrder(context, customerId, body);
+      return reply.code(repeated ? 200 : 201).send(order);
     },
   );
 

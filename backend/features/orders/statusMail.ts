@@ -1,15 +1,34 @@
-import { eq } from 'drizzle-orm';
 import { DAY_MS, formatLondon, londonTimeOfDay, MINUTE_MS } from '@/domain/londonTime';
 import { formatPence } from '@/domain/money';
-import type { OrderStatus } from '@/domain/wire/orders';
+import type { Order, OrderStatus, OrderSummary } from '@/domain/wire/orders';
 import type { Context } from '../../context';
-import { onlyRow } from '../../db/database';
-import { branches } from '../../db/schema/branches';
-import { customers } from '../../db/schema/customers';
-import { orderEvents, orders } from '../../db/schema/orders';
+import { onlyRow, statement } from '../../db/database';
 import { dueRowsJob } from '../../jobs/dueRows';
 
-type OrderRow = typeof orders.$inferSelect;
+type News = Pick<
+  OrderSummary,
+  'id' | 'number' | 'status' | 'fulfilment' | 'slotStart' | 'slotEnd' | 'totalPence' | 'paymentRef'
+> & {
+  payBy: string | null;
+  branchName: string;
+  event: Order['events'][number];
+  /** Null when the customer wants no e-mail, or has deleted the account. */
+  to: string | null;
+};
+
+const selectNews = statement<{ news: News }>(
+  'order_news',
+  `select to_json(news) as news from (
+     select o.id, o.number::text, o.status, o.fulfilment, o.slot_start as "slotStart", o.slot_end as "slotEnd",
+       o.total_pence as "totalPence", o.payment_ref as "paymentRef", o.pay_by as "payBy", b.name as "branchName",
+       json_build_object('status', e.status, 'at', e.at) as event,
+       case when c.notifications_enabled then c.auth_subject end as to
+     from order_events e join orders o on o.id = e.order_id join customers c on c.id = o.customer_id
+       join branches b on b.id = o.branch_id
+     where e.id = $1) news`,
+);
+
+const markSent = statement('order_news_sent', 'update order_events set due_at = null where id = $1');
 
 const HEADLINES: Record<OrderStatus, string> = {
   placed: 'is placed',
@@ -22,7 +41,7 @@ const HEADLINES: Record<OrderStatus, string> = {
   payment_failed: 'could not be paid',
 };
 
-function whatNext(status: OrderStatus, order: OrderRow, branchName: string): string {
+function whatNext({ event: { status }, branchName, ...order }: News): string {
   const total = formatPence(order.totalPence);
   if (status === 'cancelled') {
     return order.paymentRef
@@ -38,35 +57,22 @@ function whatNext(status: OrderStatus, order: OrderRow, branchName: string): str
 }
 
 async function mailEvent({ db, now, mailer, settings }: Context, eventId: number) {
-  const { event, order, to, wanted, branchName } = onlyRow(
-    await db
-      .select({
-        event: orderEvents,
-        order: orders,
-        to: customers.authSubject,
-        wanted: customers.notificationsEnabled,
-        branchName: branches.name,
-      })
-      .from(orderEvents)
-      .innerJoin(orders, eq(orders.id, orderEvents.orderId))
-      .innerJoin(customers, eq(customers.id, orders.customerId))
-      .innerJoin(branches, eq(branches.id, orders.branchId))
-      .where(eq(orderEvents.id, eventId)),
-  );
+  const { news: order } = onlyRow(await selectNews(db, eventId));
+  const { event, to } = order;
   const overtaken = event.status === 'payment_failed' && order.status !== 'payment_failed';
-  const stale = overtaken || now().getTime() - event.at.getTime() > DAY_MS;
+  const stale = overtaken || now().getTime() - Date.parse(event.at) > DAY_MS;
 
-  if (to && wanted && !stale) {
+  if (to && !stale) {
     const subject = `Order ${order.number} ${HEADLINES[event.status]}`;
     const text = [
       `${subject}.`,
-      whatNext(event.status, order, branchName),
+      whatNext(order),
       new URL(`/order/${order.id}`, settings.publicUrl).href,
       'You can turn these messages off in Larder, under More.',
     ].join('\n\n');
     await mailer.send({ to, subject, text });
   }
-  await db.update(orderEvents).set({ dueAt: null }).where(eq(orderEvents.id, eventId));
+  await markSent(db, eventId);
 }
 
 export const statusMailJob = dueRowsJob({

@@ -57,8 +57,10 @@ function openAttempt(
   const hash = requestHash([orderId, cardId, newCard, save, returnUrl]);
 
   return db.transaction(async (tx) => {
-    const order = await lockOrder(tx, orderId, customerId);
-    const { earlier, latest, saved } = await readCircumstances(tx, customerId, orderId, choice);
+    const [order, { earlier, latest, saved }] = await Promise.all([
+      lockOrder(tx, orderId, customerId),
+      readCircumstances(tx, customerId, orderId, choice),
+    ]);
     if (earlier) {
       if (earlier.hash !== hash) throw refuse('key_reused');
       // The first call may have died before it reached the processor, and the key makes sending again safe.

@@ -50,14 +50,16 @@ async function failOrder(tx: Database, order: LockedOrder, attempt: Attempt, now
 /** Writes down the processor's answer and all that follows from it, once, whoever hears it first. */
 export function recordAnswer(context: Context, orderId: string, attemptId: string, answer: ChargeAnswer) {
   return context.db.transaction(async (tx): Promise<AttemptState> => {
-    const order = await lockOrder(tx, orderId);
-    const attempt = onlyRow(await selectAttempt(tx, attemptId));
+    const [order, attempt] = await Promise.all([
+      lockOrder(tx, orderId),
+      selectAttempt(tx, attemptId).then(onlyRow),
+    ]);
     const state = stateAfter(attempt.state, answer.status, order.status);
     if (state === attempt.state) return state;
 
     const now = context.now();
     const actionUrl = answer.status === 'action_required' ? answer.actionUrl : attempt.actionUrl;
-    await updateAttempt(
+    const recording = updateAttempt(
       tx,
       attemptId,
       state,
@@ -67,11 +69,15 @@ export function recordAnswer(context: Context, orderId: string, attemptId: strin
     );
 
     if (answer.status === 'succeeded' && state === 'paid') {
-      await moveOrder(tx, order, 'paid', now, { paymentRef: answer.id });
-      await removeOrderedLines(tx, order.customerId, attempt.lines, new Date(order.createdAt));
+      await Promise.all([
+        recording,
+        moveOrder(tx, order, 'paid', now, { paymentRef: answer.id }),
+        removeOrderedLines(tx, order.customerId, attempt.lines, new Date(order.createdAt)),
+      ]);
       if (answer.savedCard) await saveCard(tx, order.customerId, answer.savedCard, now);
       return state;
     }
+    await recording;
     // A card kept along with money that never paid an order is not one that we save.
     if ('id' in answer && answer.savedCard && attempt.state !== 'refunding') {
       await queueRemoval(tx, answer.savedCard.id, now);
