@@ -57,6 +57,9 @@ export const orders = pgTable(
     index('orders_of_customer').on(table.customerId, table.createdAt, table.number),
     index().on(table.slotStart, table.branchId),
     index().on(table.slotId),
+    index('uncompleted_orders')
+      .on(table.status, table.number)
+      .where(sql`status <> 'completed'`),
     unique('one_order_per_key').on(table.customerId, table.idempotencyKey),
     uniqueIndex('one_unpaid_order')
       .on(table.customerId)

@@ -1,0 +1,1 @@
+CREATE INDEX "uncompleted_orders" ON "orders" USING btree ("status","number") WHERE status <> 'completed';
