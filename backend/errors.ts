@@ -25,3 +25,7 @@ export function found<Value>(value: Value | undefined, thing: string): Value {
   if (value === undefined) throw notFound(thing);
   return value;
 }
+
+/** Fetch and the database layer wrap the error that says what happened. */
+export const rootCause = (error: Error): Error =>
+  error.cause instanceof Error ? rootCause(error.cause) : error;

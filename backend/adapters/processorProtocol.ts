@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { cardFaceSchema, processorIdSchema } from '../../domain/wire/payments';
+import { cardFaceSchema, processorIdSchema } from '@/domain/wire/payments';
 
 // The messages of the card-processor protocol, which docs/payments.md describes.
 

@@ -1,5 +1,5 @@
 import type { ErrorReply } from '@/domain/wire/common';
-import { CommandFailure, rootCause } from './failure';
+import { CommandFailure, reasonFor } from './failure';
 
 export interface ServerOptions {
   url: string;
@@ -27,7 +27,7 @@ export function adminClient({ url, key = '' }: ServerOptions): AdminClient {
       redirect: 'manual',
       headers: { authorization: `Bearer ${key.trim()}`, ...(json && { 'content-type': 'application/json' }) },
     }).catch((error: unknown) => {
-      throw new CommandFailure(`No answer from ${url}: ${rootCause(error)}.`);
+      throw new CommandFailure(`No answer from ${url}: ${reasonFor(error)}.`);
     });
     const reply: unknown = await response.json().catch(() => undefined);
     if (response.status === 204 || (response.ok && reply)) return reply as Reply;

@@ -1,12 +1,14 @@
+import { rootCause } from '../errors';
+
 /** Something the person at the terminal can put right. It is printed without a stack. */
 export class CommandFailure extends Error {}
 
 export const errorCode = (error: unknown) => (error as NodeJS.ErrnoException | undefined)?.code;
 
-/** The innermost reason, since fetch and the database layer wrap the one that says what happened. */
-export function rootCause(error: unknown): string {
+export function reasonFor(error: unknown): string {
   if (!(error instanceof Error)) return String(error);
-  return error.cause ? rootCause(error.cause) : error.message || (errorCode(error) ?? error.name);
+  const cause = rootCause(error);
+  return cause.message || (errorCode(cause) ?? cause.name);
 }
 
 /** Says in plain words why a server could not start listening. Other errors pass through. */

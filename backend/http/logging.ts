@@ -1,6 +1,5 @@
 import type { FastifyError } from 'fastify';
-
-const rootCause = (error: Error): Error => (error.cause instanceof Error ? rootCause(error.cause) : error);
+import { rootCause } from '../errors';
 
 /** Database and mail errors quote their parameters, so only their kind, code and stack are logged. */
 function describeError(error: FastifyError) {

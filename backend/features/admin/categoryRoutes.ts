@@ -6,6 +6,7 @@ import type { Routes } from '../../context';
 import type { Database } from '../../db/database';
 import { categories, products } from '../../db/schema/catalogue';
 import { conflict, found } from '../../errors';
+import { listCategories } from '../catalogue/categories';
 import { CategoryTree } from './categoryTree';
 import { publish } from './publish';
 
@@ -22,7 +23,7 @@ export const categoryRoutes: Routes = (api, { db }) => {
   api.get(
     '/categories',
     { schema: { summary: 'List the categories', response: { 200: listOf(categorySchema) } } },
-    async () => ({ items: await db.select().from(categories).orderBy(categories.sort, categories.name) }),
+    async () => ({ items: await listCategories(db) }),
   );
 
   api.post(

@@ -7,7 +7,7 @@ import { orders } from '../../db/schema/orders';
 import { found } from '../../errors';
 import { readOrders } from '../orders/read';
 import { slotIsOn } from './orderFilters';
-import { pageOf } from './paging';
+import { pageOf } from '../../http/paging';
 
 const selectBuyers = (db: Database) =>
   db

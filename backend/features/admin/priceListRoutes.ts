@@ -16,7 +16,7 @@ import { products } from '../../db/schema/catalogue';
 import { importBatches } from '../../db/schema/operators';
 import { CategoryTree } from './categoryTree';
 import { finishImport } from './imports';
-import { pageOf } from './paging';
+import { pageOf } from '../../http/paging';
 
 const MAX_BATCHES = 1000;
 const EXPORT_PAGE_ROWS = 1000;

@@ -5,7 +5,7 @@ import type { Product } from '@/domain/wire/catalogue';
 import { onlyRow, type Database } from '../../db/database';
 import { categories, nutrientPanels, products } from '../../db/schema/catalogue';
 import { badRequest, conflict, found, notFound } from '../../errors';
-import { pageOf } from './paging';
+import { pageOf } from '../../http/paging';
 import { publish } from './publish';
 
 const selectProducts = (db: Database) =>

@@ -2,20 +2,15 @@ import { eq, gt } from 'drizzle-orm';
 import { z } from 'zod';
 import { formatPence } from '@/domain/money';
 import { newPromotionSchema, type NewPromotion } from '@/domain/wire/adminCatalogue';
-import { promotionSchema, type Promotion } from '@/domain/wire/catalogue';
+import { promotionSchema } from '@/domain/wire/catalogue';
 import { idParamsSchema, idSchema, listOf } from '@/domain/wire/common';
 import type { Routes } from '../../context';
 import { onlyRow, type Database } from '../../db/database';
 import { promotions } from '../../db/schema/catalogue';
 import { badRequest, found } from '../../errors';
+import { toPromotion } from '../catalogue/promotions';
 import { readProduct } from './products';
 import { publish } from './publish';
-
-const toWire = (row: typeof promotions.$inferSelect): Promotion => ({
-  ...row,
-  startsAt: row.startsAt.toISOString(),
-  endsAt: row.endsAt.toISOString(),
-});
 
 function toColumns<Terms extends NewPromotion>(terms: Terms) {
   const startsAt = new Date(terms.startsAt);
@@ -46,7 +41,9 @@ export const promotionRoutes: Routes = (api, { db, now }) => {
     async ({ query: { productId } }) => {
       const wanted = productId ? eq(promotions.productId, productId) : gt(promotions.endsAt, now());
       return {
-        items: (await db.select().from(promotions).where(wanted).orderBy(promotions.startsAt)).map(toWire),
+        items: (await db.select().from(promotions).where(wanted).orderBy(promotions.startsAt)).map(
+          toPromotion,
+        ),
       };
     },
   );
@@ -59,7 +56,7 @@ export const promotionRoutes: Routes = (api, { db, now }) => {
         await checkPrice(tx, body);
         return onlyRow(await tx.insert(promotions).values(toColumns(body)).returning());
       });
-      return reply.code(201).send(toWire(added));
+      return reply.code(201).send(toPromotion(added));
     },
   );
 
@@ -77,9 +74,9 @@ export const promotionRoutes: Routes = (api, { db, now }) => {
       publish(db, async (tx) => {
         const it = eq(promotions.id, params.id);
         const [current] = await tx.select().from(promotions).where(it);
-        const terms = { ...toWire(found(current, 'promotion')), ...body };
+        const terms = { ...toPromotion(found(current, 'promotion')), ...body };
         if (body.promoPricePence) await checkPrice(tx, terms);
-        return toWire(onlyRow(await tx.update(promotions).set(toColumns(terms)).where(it).returning()));
+        return toPromotion(onlyRow(await tx.update(promotions).set(toColumns(terms)).where(it).returning()));
       }),
   );
 

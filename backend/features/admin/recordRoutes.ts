@@ -8,7 +8,7 @@ import { customers } from '../../db/schema/customers';
 import { operatorChanges, operatorKeys } from '../../db/schema/operators';
 import { orders } from '../../db/schema/orders';
 import { isOpenAndPaid } from './orderFilters';
-import { pageOf } from './paging';
+import { pageOf } from '../../http/paging';
 
 export const recordRoutes: Routes = (api, { db }) => {
   api.get(

@@ -1,7 +1,7 @@
-import { unavailableReason } from '../../../domain/availability';
-import { mergeEdits, type KeptLine } from '../../../domain/basketMerge';
-import type { Basket, BasketChange, ChangedBasket } from '../../../domain/wire/basket';
-import type { ProductRow } from '../../../domain/wire/catalogue';
+import { unavailableReason } from '@/domain/availability';
+import { mergeEdits, type KeptLine } from '@/domain/basketMerge';
+import type { Basket, BasketChange, ChangedBasket } from '@/domain/wire/basket';
+import type { ProductRow } from '@/domain/wire/catalogue';
 import { onlyRow, statement, type Database } from '../../db/database';
 import type { DeviceProgress } from '../../db/schema/baskets';
 

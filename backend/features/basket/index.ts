@@ -1,16 +1,14 @@
 import { eq } from 'drizzle-orm';
-import { basketChangeSchema, basketSchema, changedBasketSchema } from '../../../domain/wire/basket';
+import { basketChangeSchema, basketSchema, changedBasketSchema } from '@/domain/wire/basket';
 import type { Feature } from '../../context';
 import { baskets } from '../../db/schema/baskets';
 import { changeBasket, readBasket } from './activeBasket';
-
-const tags = ['Basket'];
 
 export const basketFeature: Feature = {
   customerRoutes(api, { db, now }) {
     api.get(
       '/basket',
-      { schema: { tags, summary: 'The active basket', response: { 200: basketSchema } } },
+      { schema: { summary: 'The active basket', response: { 200: basketSchema } } },
       (request) => readBasket(db, request.customerId),
     );
 
@@ -18,7 +16,6 @@ export const basketFeature: Feature = {
       '/basket',
       {
         schema: {
-          tags,
           summary: "Merge a device's edits into the active basket",
           description: 'Lines that are not named stay as they are. Repeating a request changes nothing.',
           body: basketChangeSchema,

@@ -1,6 +1,6 @@
-import { bestPromotion, type LineToPrice, type PromotionTerms } from '../../../domain/pricing';
-import type { ProductRow } from '../../../domain/wire/catalogue';
-import type { ProductQuantity } from '../../../domain/wire/common';
+import { bestPromotion, type LineToPrice, type PromotionTerms } from '@/domain/pricing';
+import type { ProductRow } from '@/domain/wire/catalogue';
+import type { ProductQuantity } from '@/domain/wire/common';
 import { statement, type Database } from '../../db/database';
 
 export type LineToOrder = ProductQuantity &

@@ -13,10 +13,12 @@ import {
 } from '@/domain/wire/catalogue';
 import { idParamsSchema, listOf } from '@/domain/wire/common';
 import type { Feature } from '../../context';
-import { categories, promotions } from '../../db/schema/catalogue';
+import { promotions } from '../../db/schema/catalogue';
 import { found } from '../../errors';
+import { listCategories } from './categories';
 import { readChanges } from './changes';
 import { listProducts, readProducts } from './products';
+import { toPromotion } from './promotions';
 import { createSuggester } from './suggestions';
 
 const REVALIDATE = { 'cache-control': 'private, no-cache' };
@@ -93,9 +95,7 @@ export const catalogueFeature: Feature = {
       { schema: { summary: 'List every category', response: { 200: listOf(categorySchema) } } },
       async (_request, reply) => {
         reply.headers(REVALIDATE);
-        return {
-          items: await db.select().from(categories).orderBy(asc(categories.sort), asc(categories.name)),
-        };
+        return { items: await listCategories(db) };
       },
     );
 
@@ -111,13 +111,7 @@ export const catalogueFeature: Feature = {
           .from(promotions)
           .where(gt(promotions.endsAt, now()))
           .orderBy(asc(promotions.endsAt), asc(promotions.id));
-        return {
-          items: rows.map((row) => ({
-            ...row,
-            startsAt: row.startsAt.toISOString(),
-            endsAt: row.endsAt.toISOString(),
-          })),
-        };
+        return { items: rows.map(toPromotion) };
       },
     );
   },

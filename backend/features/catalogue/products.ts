@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { idSchema, optionalText, type List } from '@/domain/wire/common';
 import type { ProductsQuery, PublishedProduct, PublishedRow } from '@/domain/wire/catalogue';
 import { statement, type Database } from '../../db/database';
+import { pageOf } from '../../http/paging';
 import { decodeCursor, encodeCursor } from './cursor';
 
 export const ROW_COLUMNS = `
@@ -56,6 +57,5 @@ export async function listProducts(
   const after = cursor ? decodeCursor(placeSchema, cursor) : ['', BEFORE_EVERY_ID];
   const filters = [onPromotion && now.toISOString(), categoryId].filter(Boolean);
   const rows = await listStatement(query)(db, ...after, limit + 1, ...filters);
-  const last = rows.length > limit ? rows[limit - 1] : undefined;
-  return { items: rows.slice(0, limit), nextCursor: last && encodeCursor([last.name, last.id]) };
+  return pageOf(rows, limit, (last) => encodeCursor([last.name, last.id]));
 }

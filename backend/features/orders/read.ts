@@ -3,6 +3,7 @@ import type { List } from '@/domain/wire/common';
 import type { Order, orderQuerySchema, OrderSummary } from '@/domain/wire/orders';
 import { statement, type Database } from '../../db/database';
 import { found } from '../../errors';
+import { pageOf } from '../../http/paging';
 import { describePayment, type LatestAttempt } from '../payments/describe';
 
 const iso = (column: string) => `to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
@@ -88,16 +89,8 @@ export async function listOrders(
     ? selectMatches(db, ...page, q.split(/\s+/).map(containing))
     : selectPage(db, ...page));
 
-  const summaries = rows.slice(0, limit);
-  const last = rows.length > limit ? summaries.at(-1) : undefined;
-  return {
-    items:
-      detail === 'full'
-        ? await readOrders(
-            db,
-            summaries.map(({ id }) => id),
-          )
-        : summaries,
-    nextCursor: last && `${Date.parse(last.createdAt)}-${last.number}`,
-  };
+  const summaries = pageOf(rows, limit, (last) => `${Date.parse(last.createdAt)}-${last.number}`);
+  if (detail === 'summary') return summaries;
+  const ids = summaries.items.map(({ id }) => id);
+  return { ...summaries, items: await readOrders(db, ids) };
 }

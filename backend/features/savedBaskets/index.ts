@@ -1,13 +1,7 @@
-import { idParamsSchema, listOf } from '../../../domain/wire/common';
-import {
-  newSavedBasketSchema,
-  savedBasketChangeSchema,
-  savedBasketSchema,
-} from '../../../domain/wire/savedBaskets';
+import { idParamsSchema, listOf } from '@/domain/wire/common';
+import { newSavedBasketSchema, savedBasketChangeSchema, savedBasketSchema } from '@/domain/wire/savedBaskets';
 import type { Feature } from '../../context';
 import { changeSavedBasket, deleteSavedBasket, listSavedBaskets, saveBasket } from './savedBaskets';
-
-const tags = ['Saved baskets'];
 
 export const savedBasketsFeature: Feature = {
   customerRoutes(api, { db, now }) {
@@ -15,7 +9,6 @@ export const savedBasketsFeature: Feature = {
       '/baskets/saved',
       {
         schema: {
-          tags,
           summary: 'Saved baskets with their lines',
           response: { 200: listOf(savedBasketSchema) },
         },
@@ -27,7 +20,6 @@ export const savedBasketsFeature: Feature = {
       '/baskets/saved',
       {
         schema: {
-          tags,
           summary: 'Save a basket under a name',
           description: 'Refused with a 409 of `name_taken` or `limit_reached`.',
           body: newSavedBasketSchema,
@@ -42,7 +34,6 @@ export const savedBasketsFeature: Feature = {
       '/baskets/saved/:id',
       {
         schema: {
-          tags,
           summary: 'Rename a saved basket, replace its lines or note its use',
           params: idParamsSchema,
           body: savedBasketChangeSchema,
@@ -54,7 +45,7 @@ export const savedBasketsFeature: Feature = {
 
     api.delete(
       '/baskets/saved/:id',
-      { schema: { tags, summary: 'Delete a saved basket', params: idParamsSchema } },
+      { schema: { summary: 'Delete a saved basket', params: idParamsSchema } },
       async (request, reply) => {
         await deleteSavedBasket(db, request.customerId, request.params.id);
         return reply.code(204).send();

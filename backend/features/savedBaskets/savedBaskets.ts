@@ -1,18 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import { and, eq, inArray, sql } from 'drizzle-orm';
-import { MAX_SAVED_BASKETS } from '../../../domain/limits';
-import type { ProductQuantity } from '../../../domain/wire/common';
+import { MAX_SAVED_BASKETS } from '@/domain/limits';
+import type { ProductQuantity } from '@/domain/wire/common';
 import {
   basketNameKey,
   type NewSavedBasket,
   type SavedBasket,
   type SavedBasketChange,
-} from '../../../domain/wire/savedBaskets';
+} from '@/domain/wire/savedBaskets';
 import { onlyRow, type Database } from '../../db/database';
 import { basketLines, baskets } from '../../db/schema/baskets';
 import { products } from '../../db/schema/catalogue';
-import { customers } from '../../db/schema/customers';
-import { badRequest, conflict, found, notFound } from '../../errors';
+import { badRequest, conflict, notFound } from '../../errors';
+import { lockCustomer } from '../account/customers';
 import { readBasket } from '../basket/activeBasket';
 
 const savedBy = (customerId: string, id?: string) =>
@@ -47,11 +47,7 @@ export async function listSavedBaskets(
 
 /** Makes one customer's saves take turns, so that the count and the names hold until the transaction ends. */
 async function lockSaved(tx: Database, customerId: string) {
-  await tx
-    .select({ id: customers.id })
-    .from(customers)
-    .where(eq(customers.id, customerId))
-    .for('no key update');
+  await lockCustomer(tx, customerId);
   return tx
     .select({ id: baskets.id, name: baskets.name, nameKey: baskets.nameKey })
     .from(baskets)
@@ -59,6 +55,12 @@ async function lockSaved(tx: Database, customerId: string) {
 }
 
 type Saved = Awaited<ReturnType<typeof lockSaved>>;
+
+async function lockExisting(tx: Database, customerId: string, id: string): Promise<Saved> {
+  const saved = await lockSaved(tx, customerId);
+  if (!saved.some((basket) => basket.id === id)) throw notFound('saved basket');
+  return saved;
+}
 
 function checkNameIsFree(saved: Saved, id: string, name: string) {
   const holder = saved.find((basket) => basket.id !== id && basket.nameKey === basketNameKey(name));
@@ -142,11 +144,7 @@ export function changeSavedBasket(
   now: Date,
 ): Promise<SavedBasket> {
   return db.transaction(async (tx) => {
-    const saved = await lockSaved(tx, customerId);
-    found(
-      saved.find((basket) => basket.id === id),
-      'saved basket',
-    );
+    const saved = await lockExisting(tx, customerId, id);
     if (change.name) checkNameIsFree(saved, id, change.name);
     return applyChange(tx, customerId, id, change, now);
   });
@@ -154,11 +152,7 @@ export function changeSavedBasket(
 
 export function deleteSavedBasket(db: Database, customerId: string, id: string): Promise<void> {
   return db.transaction(async (tx) => {
-    const saved = await lockSaved(tx, customerId);
-    found(
-      saved.find((basket) => basket.id === id),
-      'saved basket',
-    );
+    await lockExisting(tx, customerId, id);
     await tx.delete(baskets).where(eq(baskets.id, id));
   });
 }

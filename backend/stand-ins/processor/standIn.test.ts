@@ -2,7 +2,7 @@ import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { describe, expect, it, onTestFinished } from 'vitest';
-import { HOUR_MS } from '../../../domain/londonTime';
+import { HOUR_MS } from '@/domain/londonTime';
 import { createProcessor, ProcessorError } from '../../adapters/processor';
 import { startStandIn } from '.';
 import { TEST_CARDS } from './testCards';
