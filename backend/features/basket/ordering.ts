@@ -11,13 +11,18 @@ const selectLinesToOrder = statement<
   Omit<LineToOrder, 'unitPricePence'> & { promotions: PromotionTerms[] | null }
 >(
   'basket_lines_to_order',
-  `select l.product_id as "productId", l.qty, p.name, p.sku, p.pack_size as "packSize",
-     p.unit_price_pence as "listPricePence", p.vat_rate as "vatRate", p.stock_state as "stockState", p.active,
-     (select json_agg(json_build_object('promoPricePence', promo_price_pence, 'startsAt', starts_at, 'endsAt', ends_at))
-      from promotions where product_id = l.product_id and ends_at > $2) as promotions
-   from basket_lines l join products p on p.id = l.product_id
-   where l.basket_id = (select id from baskets where customer_id = $1 and is_active) and l.qty > 0
-   order by l.position, l.product_id`,
+  `with lines as (
+     select product_id, qty, position from basket_lines
+     where basket_id = (select id from baskets where customer_id = $1 and is_active) and qty > 0
+   ), offers as materialized (
+     select product_id,
+       json_agg(json_build_object('promoPricePence', promo_price_pence, 'startsAt', starts_at, 'endsAt', ends_at)) as promotions
+     from promotions join lines using (product_id) where ends_at > $2 group by product_id
+   )
+   select product_id as "productId", qty, p.name, p.sku, p.pack_size as "packSize", promotions,
+     p.unit_price_pence as "listPricePence", p.vat_rate as "vatRate", p.stock_state as "stockState", p.active
+   from lines join products p on p.id = product_id left join offers using (product_id)
+   order by position, product_id`,
 );
 
 /** The active basket in the customer's order, at this moment's prices. Unavailable lines are included. */
