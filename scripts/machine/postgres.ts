@@ -22,8 +22,11 @@ export async function createDatabase(serverUrl: string, name = `test_${randomUUI
   return new URL(name, serverUrl).href;
 }
 
+export const dropDatabase = (serverUrl: string, name: string) =>
+  queryOnce(serverUrl, `drop database if exists ${pg.escapeIdentifier(name)}`);
+
 export async function recreateDatabase(serverUrl: string, name: string) {
-  await queryOnce(serverUrl, `drop database if exists ${pg.escapeIdentifier(name)}`);
+  await dropDatabase(serverUrl, name);
   return createDatabase(serverUrl, name);
 }
 
