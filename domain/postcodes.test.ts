@@ -73,10 +73,13 @@ describe('placing a postcode', () => {
     expect(nearestBranch([LONDON, EDINBURGH], 'NE1 4ST')).toBe(EDINBURGH);
   });
 
-  test.each(['ZZ9 9ZZ', 'E1', '', 'constructor'])('gives no position for "%s"', (typed) => {
-    expect(locatePostcode(typed)).toBeUndefined();
-    expect(nearestBranch([LONDON], typed)).toBeUndefined();
-  });
+  test.each(['ZZ9 9ZZ', 'E99 1AA', 'EN30 4AB', 'E1', '', 'constructor'])(
+    'gives no position for "%s"',
+    (typed) => {
+      expect(locatePostcode(typed)).toBeUndefined();
+      expect(nearestBranch([LONDON], typed)).toBeUndefined();
+    },
+  );
 });
 
 test('London is 534 km from Edinburgh', () => {

@@ -24,7 +24,7 @@ export function prefixCovers(prefix: string, postcode: string): boolean {
   return zonesOf(postcode).includes(squeeze(prefix));
 }
 
-/** Roughly where a postcode is, or undefined when it is malformed or not in the bundled table. */
+/** Roughly where a postcode is, or undefined when it is malformed or its district is not in the bundled table. */
 export function locatePostcode(postcode: string): Position | undefined {
   for (const zone of zonesOf(postcode)) {
     const centre = POSTCODE_CENTRES[zone];

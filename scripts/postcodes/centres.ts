@@ -2,7 +2,7 @@ import { parse } from 'csv-parse/sync';
 import { validOutcode } from 'postcode';
 import { z } from 'zod';
 
-/** Latitude and longitude by outward code or postcode area. */
+/** Latitude and longitude by outward code. */
 export type Centres = Record<string, [lat: number, lng: number]>;
 
 export interface Place {
@@ -11,7 +11,7 @@ export interface Place {
   lng: number;
 }
 
-const AREA_LINE = /^([A-Z]{1,2}) ([^:]+):(.*)$/;
+const AREA_LINE = /^([A-Z]{1,2}):(.+)$/;
 const DISTRICT_ENTRY = /^((?:\d+(?:-\d+|[A-Z])? )+)(.+)$/;
 
 function districtsOf(runs: string): string[] {
@@ -26,21 +26,17 @@ function districtsOf(runs: string): string[] {
     });
 }
 
-function parseArea(line: string): [zone: string, placeName: string][] {
-  const [, area, town, entries] = AREA_LINE.exec(line) ?? [];
-  if (!area || !town || entries === undefined) throw new Error(`Cannot read the district list at "${line}"`);
-  const districts = entries.split(';').filter((entry) => entry.trim());
-  return [
-    [area, town],
-    ...districts.flatMap((entry) => {
-      const [, runs, name] = DISTRICT_ENTRY.exec(entry.trim()) ?? [];
-      if (!runs || !name) throw new Error(`Cannot read "${entry.trim()}" in area ${area}`);
-      return districtsOf(runs).map((district): [string, string] => [area + district, name]);
-    }),
-  ];
+function parseArea(line: string): [district: string, placeName: string][] {
+  const [, area, entries] = AREA_LINE.exec(line) ?? [];
+  if (!area || !entries) throw new Error(`Cannot read the district list at "${line}"`);
+  return entries.split(';').flatMap((entry) => {
+    const [, runs, name] = DISTRICT_ENTRY.exec(entry.trim()) ?? [];
+    if (!runs || !name) throw new Error(`Cannot read "${entry.trim()}" in area ${area}`);
+    return districtsOf(runs).map((district): [string, string] => [area + district, name]);
+  });
 }
 
-/** Places every zone of the district list. Of places that share a name, the one amid its area's others wins. */
+/** Places every district in the list. Of places that share a name, the one amid its area's others wins. */
 export function centresFromDistrictList(list: string, places: readonly Place[]): Centres {
   const namesakes = new Map<string, Place[]>();
   for (const place of places) namesakes.set(place.name, [...(namesakes.get(place.name) ?? []), place]);
@@ -48,17 +44,17 @@ export function centresFromDistrictList(list: string, places: readonly Place[]):
   const centres: Centres = {};
   const unknown = new Set<string>();
   for (const line of list.split('\n').filter((text) => text.trim() && !text.startsWith('#'))) {
-    const zones = parseArea(line.trim());
+    const districts = parseArea(line.trim());
     const remoteness = (place: Place) =>
-      zones.reduce((sum, [, name]) => {
+      districts.reduce((sum, [, name]) => {
         const gaps = namesakes.get(name)?.map(({ lat, lng }) => Math.hypot(lat - place.lat, lng - place.lng));
         return sum + Math.min(...(gaps ?? [0]));
       }, 0);
-    for (const [zone, name] of zones) {
-      if (zone in centres) throw new Error(`${zone} is in the district list twice`);
+    for (const [district, name] of districts) {
+      if (district in centres) throw new Error(`${district} is in the district list twice`);
       const [place] = namesakes.get(name)?.toSorted((a, b) => remoteness(a) - remoteness(b)) ?? [];
-      if (place) centres[zone] = [place.lat, place.lng];
-      else unknown.add(`${name} (${zone})`);
+      if (place) centres[district] = [place.lat, place.lng];
+      else unknown.add(`${name} (${district})`);
     }
   }
   if (unknown.size > 0) throw new Error(`GeoNames has no place named ${[...unknown].join(', ')}`);

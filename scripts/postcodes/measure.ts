@@ -1,6 +1,5 @@
 import { readFileSync } from 'node:fs';
 import { distanceKm, locatePostcode } from '../../domain/postcodes';
-import { POSTCODE_CENTRES } from '../../domain/postcodes.generated';
 import { centresFromOutcodeFile } from './centres';
 
 const [file] = process.argv.slice(2);
@@ -13,12 +12,7 @@ const errors = truth
     return position ? distanceKm(position, { lat, lng }) : [];
   })
   .sort((a, b) => a - b);
-const byAreaOnly = truth.filter(
-  ([outcode]) => !POSTCODE_CENTRES[outcode] && !POSTCODE_CENTRES[outcode.replace(/[A-Z]$/, '')],
-);
 const percentile = (share: number) => `${errors[Math.ceil(errors.length * share) - 1]?.toFixed(1)} km`;
 
-console.log(
-  `Resolved ${errors.length} of ${truth.length}; ${byAreaOnly.length} have no district in the table`,
-);
+console.log(`Resolved ${errors.length} of ${truth.length}`);
 console.log(`Error: median ${percentile(0.5)}, 90th percentile ${percentile(0.9)}, worst ${percentile(1)}`);
