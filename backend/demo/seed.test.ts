@@ -100,16 +100,21 @@ test('seeding again adds nothing', async () => {
   expect(await counts()).toEqual(before);
 });
 
-test.each([31, 365])('reopened %i days on, it still has offers, slots and peers', async (days) => {
-  const offers = (await offersNow()).length;
-  expect(offers).toBe(12);
-  api.clock.advance(days * DAY_MS);
-  expect(await offersNow()).toEqual([]);
+test.each([31, 365])(
+  'reopened %i days on, it still has offers, slots, peers and a recent order',
+  async (days) => {
+    const offers = (await offersNow()).length;
+    expect(offers).toBe(12);
+    api.clock.advance(days * DAY_MS);
+    expect(await offersNow()).toEqual([]);
 
-  await seedDemo(api.context, api.standIn);
-  expect(await offersNow()).toHaveLength(offers);
-  expect(await peerCount('cafe')).toBe(10);
-  const [{ branchId }] = await readAsHarbourGrill('/orders');
-  const slots = await readAsHarbourGrill(`/slots?branchId=${branchId}&fulfilment=deliver`);
-  expect(new Set(slots.map(({ start }) => londonDay(start))).size).toBe(14);
-});
+    await seedDemo(api.context, api.standIn);
+    expect(await offersNow()).toHaveLength(offers);
+    expect(await peerCount('cafe')).toBe(10);
+    const [{ branchId, createdAt, lineCount }] = await readAsHarbourGrill('/orders');
+    expect(api.clock.now() - Date.parse(createdAt)).toBeLessThan(10 * DAY_MS);
+    expect(lineCount).toBe(60);
+    const slots = await readAsHarbourGrill(`/slots?branchId=${branchId}&fulfilment=deliver`);
+    expect(new Set(slots.map(({ start }) => londonDay(start))).size).toBe(14);
+  },
+);
