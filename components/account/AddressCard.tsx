@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FailureBanner } from '@/components/auth/FailureBanner';
+import { unbroken } from '@/components/orders/describe';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { Pill } from '@/components/ui/Pill';
@@ -45,7 +46,10 @@ export function AddressCard({ address }: Props) {
   return (
     <Card>
       <View style={styles.row}>
-        <RowWords title={label} detail={[line1, line2, town, postcode].filter(Boolean).join(', ')} />
+        <RowWords
+          title={label}
+          detail={[line1, line2, town, unbroken(postcode)].filter(Boolean).join(', ')}
+        />
         <IconButton
           icon="create-outline"
           label={t('account.editNamed', { label })}

@@ -68,9 +68,13 @@ export function AddressSheet({ open, address, onClose, onSaved }: Props) {
       open={open}
       onClose={onClose}
       title={t(address ? 'account.editAddress' : 'account.addAddress')}
-      footer={<Button title={t('account.saveAddress')} loading={busy} onPress={() => save()} />}
+      footer={
+        <>
+          <FailureBanner failure={failure} />
+          <Button title={t('account.saveAddress')} loading={busy} onPress={() => save()} />
+        </>
+      }
     >
-      <FailureBanner failure={failure} />
       <FormField {...field('label', 'line1')} />
       <FormField {...field('line1', 'line2')} autoComplete="address-line1" />
       <FormField {...field('line2', 'town')} autoComplete="address-line2" />

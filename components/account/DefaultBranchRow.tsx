@@ -34,8 +34,12 @@ export function DefaultBranchRow() {
         detail={choices.find(({ id }) => id === chosenId)?.name}
         onPress={() => setOpen(true)}
       />
-      <Sheet open={open} onClose={() => setOpen(false)} title={t('account.defaultBranch')}>
-        <FailureBanner failure={failure} />
+      <Sheet
+        open={open}
+        onClose={() => setOpen(false)}
+        title={t('account.defaultBranch')}
+        footer={failure && <FailureBanner failure={failure} />}
+      >
         {choices.map(({ id, name, address }) => (
           <ChoiceRow
             key={id}

@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { use, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BranchesPage } from '@/components/branches/BranchesPage';
+import { TabFrameContext } from '@/components/ui/surroundings';
 import { colors } from '@/constants/theme';
 import { useLayout } from '@/hooks/useLayout';
 import { AddressesPage } from './AddressesPage';
@@ -21,6 +22,7 @@ const PAGES = {
 /** A page chosen beside the menu stays mounted when the window narrows, so rotating keeps what was typed. */
 export function More() {
   const { wide } = useLayout();
+  const frame = use(TabFrameContext);
   const [chosen, setChosen] = useState<PageName>();
   const shown = chosen ?? (wide ? 'profile' : undefined);
   const Page = shown && PAGES[shown];
@@ -29,7 +31,9 @@ export function More() {
     <View style={styles.row}>
       {(wide || !chosen) && (
         <View style={wide ? styles.menu : styles.fill}>
-          <MoreMenu selected={shown} onOpen={wide ? setChosen : push} />
+          <TabFrameContext value={wide && frame ? { ...frame, floating: null } : frame}>
+            <MoreMenu selected={shown} onOpen={wide ? setChosen : push} />
+          </TabFrameContext>
         </View>
       )}
       {Page && (

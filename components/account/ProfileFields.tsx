@@ -27,7 +27,9 @@ export function ProfileFields({ form: { control, setFocus }, onDone }: Props) {
         onSubmitEditing={() => setFocus('postcode')}
       />
       <View role="group" aria-label={t('account.businessType')}>
-        <AppText variant="label">{t('account.businessType')}</AppText>
+        <AppText variant="secondary" weight="semibold" color={colors.text}>
+          {t('account.businessType')}
+        </AppText>
         <View style={styles.types}>
           {BUSINESS_TYPES.map((type) => (
             <Chip

@@ -1,7 +1,9 @@
+import { StyleSheet } from 'react-native';
 import { FailureBanner } from '@/components/auth/FailureBanner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Screen } from '@/components/ui/Screen';
+import { spacing } from '@/constants/theme';
 import { t } from '@/constants/translations';
 import { useProfileForm } from '@/hooks/useProfileForm';
 import { useAppSelector } from '@/hooks/useStore';
@@ -31,10 +33,14 @@ export function ProfilePage({ back }: PageProps) {
         </>
       }
     >
-      <Card>
+      <Card style={styles.fields}>
         <ProfileFields form={form} onDone={save} />
       </Card>
       <DefaultBranchRow />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  fields: { gap: spacing.lg },
+});

@@ -5,6 +5,8 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { AppText } from '@/components/ui/AppText';
 import { IconBadge } from '@/components/ui/IconBadge';
 import { areas, colors, radius, shadows, spacing } from '@/constants/theme';
+import { useKeyboardOpen } from '@/hooks/useKeyboardOpen';
+import { useLayout } from '@/hooks/useLayout';
 
 interface Props {
   icon: ComponentProps<typeof IconBadge>['icon'];
@@ -14,15 +16,19 @@ interface Props {
 }
 
 export function AuthCard({ icon, title, intro, children }: Props) {
+  const { short, narrow, largeText } = useLayout();
+  // The picture gives way, so that the field and its button fit above a keyboard.
+  const low = useKeyboardOpen() || short;
+  const tight = low || narrow || largeText;
   return (
     <SafeAreaView role="main" style={styles.page}>
       <StatusBar style="light" />
       <KeyboardAvoidingView behavior="padding" style={styles.page}>
         <ScrollView contentContainerStyle={styles.centre} keyboardShouldPersistTaps="handled">
-          <View style={styles.card}>
+          <View style={[styles.card, tight && styles.tight]}>
             <View style={styles.heading}>
-              <IconBadge icon={icon} tone="info" size={64} round />
-              <AppText role="heading" variant="title" align="center">
+              {!low && <IconBadge icon={icon} tone="info" size={tight ? 48 : 64} round />}
+              <AppText role="heading" variant={tight ? 'heading' : 'title'} align="center">
                 {title}
               </AppText>
               <AppText color={colors.textSecondary} align="center">
@@ -49,5 +55,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
     boxShadow: shadows.floating,
   },
+  tight: { gap: spacing.md, padding: spacing.lg },
   heading: { alignItems: 'center', gap: spacing.sm },
 });

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { describeBranch } from '@/components/orders/describe';
 import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -56,7 +57,9 @@ export function BranchCard({ branch, origin, own, now }: Props) {
             </AppText>
           )}
         </View>
-        <AppText variant="secondary" selectable>{`${branch.address}, ${branch.postcode}`}</AppText>
+        <AppText variant="secondary" selectable>
+          {describeBranch(branch)}
+        </AppText>
         <AppText variant="secondary" selectable>
           {phone}
         </AppText>

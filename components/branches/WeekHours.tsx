@@ -5,6 +5,7 @@ import { t } from '@/constants/translations';
 import { formatLondon, shiftDay } from '@/domain/londonTime';
 import { hoursOn } from '@/domain/openingHours';
 import type { Branch } from '@/domain/wire/branches';
+import { useLayout } from '@/hooks/useLayout';
 import { describeHours } from './wording';
 
 interface Props {
@@ -14,6 +15,8 @@ interface Props {
 
 /** The seven days from today, so that dated closures show where they fall. */
 export function WeekHours({ branch: { hours, telesalesHours, closures }, today }: Props) {
+  const { largeText, tablet } = useLayout();
+  const stacked = largeText && !tablet;
   const days = Array.from({ length: 7 }, (_, ahead) => {
     const day = shiftDay(today, ahead);
     const times = [hours, telesalesHours].map(
@@ -25,15 +28,15 @@ export function WeekHours({ branch: { hours, telesalesHours, closures }, today }
   return (
     <View role="table" style={styles.table}>
       {[heading, ...days].map((cells, row) => (
-        <View key={row} role="row" accessible style={styles.row}>
+        <View key={row} role="row" accessible style={!stacked && styles.row}>
           {cells.map((text, column) => (
             <AppText
               key={column}
               role={row === 0 ? 'columnheader' : 'cell'}
               variant="secondary"
-              weight={row === 0 ? 'semibold' : undefined}
+              weight={(stacked ? column : row) === 0 ? 'semibold' : undefined}
               color={colors.text}
-              style={column === 0 ? styles.day : styles.times}
+              style={!stacked && (column === 0 ? styles.day : styles.times)}
             >
               {text}
             </AppText>

@@ -1,11 +1,13 @@
 import * as Linking from 'expo-linking';
 import { Platform } from 'react-native';
+import { describeBranch } from '@/components/orders/describe';
 import { t } from '@/constants/translations';
 import type { Branch } from '@/domain/wire/branches';
+import { openLink } from '@/services/device/links';
 import { showNotice } from '@/services/device/notices';
 
 function open(url: string, title: string, detail: string) {
-  Linking.openURL(url).catch(() => showNotice({ title, detail, tone: 'warning' }));
+  openLink(url).catch(() => showNotice({ title, detail, tone: 'warning' }));
 }
 
 export function callBranch({ phone }: Branch) {
@@ -13,12 +15,13 @@ export function callBranch({ phone }: Branch) {
 }
 
 /** Only the destination is passed on: the maps app finds the starting point itself. */
-export function directToBranch({ lat, lng, address, postcode }: Branch) {
+export function directToBranch(branch: Branch) {
+  const { lat, lng } = branch;
   const url =
     Platform.OS === 'ios'
       ? `https://maps.apple.com/?daddr=${lat},${lng}`
       : `https://www.google.com/maps/dir/?api=1&destination=${lat},${lng}`;
-  open(url, t('branches.cannotDirect'), `${address}, ${postcode}`);
+  open(url, t('branches.cannotDirect'), describeBranch(branch));
 }
 
 /** A phone asks only once, so after a refusal the way forward is its settings. */

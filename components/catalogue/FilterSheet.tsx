@@ -31,12 +31,14 @@ export function FilterSheet({ open, filters, total, onChange, onClose }: Props) 
       title={t('catalogue.filters.title')}
       footer={
         <View style={styles.actions}>
-          <Button
-            variant="secondary"
-            title={t('catalogue.filters.clear')}
-            disabled={!isFiltered(filters)}
-            onPress={() => onChange(NO_FILTERS)}
-          />
+          {isFiltered(filters) && (
+            <Button
+              variant="secondary"
+              title={t('catalogue.filters.clear')}
+              onPress={() => onChange(NO_FILTERS)}
+              style={styles.clear}
+            />
+          )}
           <Button title={t('catalogue.filters.show', counted(total))} onPress={onClose} style={styles.show} />
         </View>
       }
@@ -78,6 +80,7 @@ export function FilterSheet({ open, filters, total, onChange, onClose }: Props) 
 const styles = StyleSheet.create({
   flush: { paddingHorizontal: 0, paddingVertical: spacing.sm },
   choices: { gap: spacing.sm },
-  actions: { flexDirection: 'row', gap: spacing.sm },
-  show: { flex: 1 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  clear: { flexGrow: 1 },
+  show: { flexGrow: 4, flexShrink: 1 },
 });

@@ -2,6 +2,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { colors, radius, spacing, tones, type Tone } from '@/constants/theme';
+import { useLayout } from '@/hooks/useLayout';
 
 interface Props {
   tone: Tone;
@@ -12,13 +13,14 @@ interface Props {
 }
 
 export function Outcome({ tone, icon, title, message }: Props) {
+  const { short } = useLayout();
   return (
     <View role="status" aria-live="polite" style={styles.outcome}>
-      <View style={[styles.disc, { backgroundColor: tones[tone].solid }]}>
+      <View style={[styles.disc, short && styles.small, { backgroundColor: tones[tone].solid }]}>
         {icon ? (
-          <Icon name={icon} size={36} color={colors.onSolid} />
+          <Icon name={icon} size={short ? 24 : 36} color={colors.onSolid} />
         ) : (
-          <ActivityIndicator aria-hidden size="large" color={colors.onSolid} />
+          <ActivityIndicator aria-hidden size={short ? 'small' : 'large'} color={colors.onSolid} />
         )}
       </View>
       <AppText role="heading" aria-level={2} variant="heading" align="center">
@@ -41,4 +43,5 @@ const styles = StyleSheet.create({
     marginBottom: spacing.sm,
     borderRadius: radius.round,
   },
+  small: { width: 36, height: 36, marginBottom: 0 },
 });

@@ -1,17 +1,18 @@
 import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
+import { describeQuantity } from '@/components/orders/describe';
 import { ProductPicture } from '@/components/product/ProductPicture';
 import { AppText } from '@/components/ui/AppText';
-import { RowWords } from '@/components/ui/RowWords';
 import { spacing } from '@/constants/theme';
-import { t } from '@/constants/translations';
 import { formatPence } from '@/domain/money';
+import { useLayout } from '@/hooks/useLayout';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectBasketQuote } from '@/store/basket';
 import { selectProductLookup } from '@/store/catalogue';
 
 /** The lines about to be ordered, to read and not to edit. */
 export function QuotedLines() {
+  const { largeText } = useLayout();
   const { lines } = useAppSelector((state) => selectBasketQuote(state));
   const productOf = useAppSelector(selectProductLookup);
   return (
@@ -21,15 +22,22 @@ export function QuotedLines() {
       keyExtractor={({ productId }) => productId}
       renderItem={({ item: { productId, qty, unitPricePence } }) => {
         const product = productOf(productId);
-        const price = formatPence(unitPricePence);
         return (
           <View style={styles.line}>
-            <ProductPicture productId={productId} size={40} />
-            <RowWords
-              title={product?.name ?? ''}
-              detail={t('checkout.review.quantity', { qty, price, pack: product?.packSize ?? '' })}
-            />
-            <AppText variant="label">{formatPence(qty * unitPricePence)}</AppText>
+            {!largeText && <ProductPicture productId={productId} size={40} />}
+            <View style={styles.words}>
+              <AppText variant="label" numberOfLines={4}>
+                {product?.name}
+              </AppText>
+              <View style={styles.figures}>
+                <AppText variant="secondary" style={styles.quantity}>
+                  {describeQuantity(product?.packSize, qty, unitPricePence)}
+                </AppText>
+                <AppText variant="label" style={styles.total}>
+                  {formatPence(qty * unitPricePence)}
+                </AppText>
+              </View>
+            </View>
           </View>
         );
       }}
@@ -45,4 +53,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
+  words: { flex: 1, gap: 2 },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
+  quantity: { flexShrink: 1 },
+  total: { marginLeft: 'auto' },
 });

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { OrderFacts } from '@/components/orders/OrderFacts';
+import { ActionPair } from '@/components/ui/ActionPair';
 import { Button } from '@/components/ui/Button';
 import { LinkButton } from '@/components/ui/LinkButton';
 import { Screen } from '@/components/ui/Screen';
@@ -28,10 +29,10 @@ export function SettledOrder({ order }: Props) {
       area="orders"
       title={t('checkout.confirmation.title')}
       footer={
-        <>
-          <Button {...next} />
-          <LinkButton title={t('checkout.confirmation.home')} onPress={() => router.dismissTo('/')} />
-        </>
+        <ActionPair
+          main={<Button {...next} />}
+          other={<LinkButton title={t('checkout.confirmation.home')} onPress={() => router.dismissTo('/')} />}
+        />
       }
     >
       {cancelled ? (

@@ -50,14 +50,7 @@ export function HomeScreen() {
           <ReorderCard />
           <Shortcuts />
         </View>
-        {offers.length > 0 && (
-          <PromotionCarousel
-            key={offers.map(({ id }) => id).join()}
-            promotions={offers}
-            tall={sideBySide}
-            style={column}
-          />
-        )}
+        {offers.length > 0 && <PromotionCarousel promotions={offers} tall={sideBySide} style={column} />}
       </View>
       <SuggestedStrip />
       <PeerStrip />

@@ -15,6 +15,7 @@ import { useLayout } from '@/hooks/useLayout';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { addToBasket, selectBasketQuantity } from '@/store/basket';
 import { selectPrice, selectProduct } from '@/store/catalogue';
+import { describeQuantity } from './describe';
 
 interface Props {
   line: OrderLine;
@@ -39,14 +40,12 @@ export function OrderLineRow({ line, onSeeAlternatives }: Props) {
         onPress={() => openProduct(productId)}
         style={[styles.link, !largeText && styles.fill]}
       >
-        {!narrow && <ProductPicture productId={productId} size={44} />}
+        {!narrow && <ProductPicture productId={productId} size={40} />}
         <View style={styles.fill}>
-          <AppText variant="label" color={unavailable && colors.textSecondary}>
+          <AppText variant="label" color={unavailable && colors.textSecondary} numberOfLines={4}>
             {name}
           </AppText>
-          <AppText variant="secondary">
-            {t('checkout.review.quantity', { pack: line.packSize, qty, price: formatPence(unitPricePence) })}
-          </AppText>
+          <AppText variant="small">{describeQuantity(line.packSize, qty, unitPricePence)}</AppText>
           {unavailable ? (
             <AppText variant="caption" weight="semibold" color={colors.error}>
               {t(`common.unavailable.${unavailable}`)}
@@ -90,9 +89,9 @@ export function OrderLineRow({ line, onSeeAlternatives }: Props) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, padding: spacing.md },
-  stack: { gap: spacing.sm, padding: spacing.md },
-  link: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, padding: 10 },
+  stack: { gap: spacing.sm, padding: 10 },
+  link: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   fill: { flex: 1 },
   end: { alignSelf: 'flex-end' },
 });

@@ -6,12 +6,15 @@ import { t } from '@/constants/translations';
 import { orderTimeline } from '@/domain/checkout/timeline';
 import { formatLondon } from '@/domain/londonTime';
 import type { Order } from '@/domain/wire/orders';
+import { useLayout } from '@/hooks/useLayout';
 
 interface Props {
   order: Order;
 }
 
 export function Timeline({ order }: Props) {
+  const { narrow } = useLayout();
+  const timeFormat = narrow ? 'd MMM, HH:mm' : 'EEE d MMM, HH:mm';
   const milestones = orderTimeline(order);
   return (
     <View role="list" aria-label={t('orders.detail.timeline')}>
@@ -30,7 +33,7 @@ export function Timeline({ order }: Props) {
               <AppText variant={at ? 'label' : 'secondary'}>
                 {status === 'placed' ? t('orders.detail.placed') : t(`orders.status.${status}`)}
               </AppText>
-              {at && <AppText variant="secondary">{formatLondon(at, 'EEE d MMM, HH:mm')}</AppText>}
+              {at && <AppText variant="secondary">{formatLondon(at, timeFormat)}</AppText>}
             </View>
           </View>
         );

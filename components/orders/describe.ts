@@ -1,5 +1,6 @@
 import { t } from '@/constants/translations';
 import { formatLondon, londonDay, londonTimeOfDay, shiftDay } from '@/domain/londonTime';
+import { formatPence } from '@/domain/money';
 import type { PostalAddress } from '@/domain/wire/account';
 import type { Branch, Fulfilment } from '@/domain/wire/branches';
 import type { CardFace } from '@/domain/wire/payments';
@@ -16,9 +17,18 @@ export function describeDay(instant: string, now: number): string {
 export const describeHours = (start: string, end: string) =>
   `${londonTimeOfDay(start)}–${londonTimeOfDay(end)}`;
 
-export const describeAddress = ({ line1, postcode }: PostalAddress) => `${line1}, ${postcode}`;
+/** Keeps words together on one line. */
+export const unbroken = (words: string) => words.replaceAll(' ', '\u00A0');
 
-export const describeBranch = ({ address, postcode }: Branch) => `${address}, ${postcode}`;
+export const describeAddress = ({ line1, postcode }: PostalAddress) => `${line1}, ${unbroken(postcode)}`;
+
+export const describeBranch = ({ address, postcode }: Branch) => `${address}, ${unbroken(postcode)}`;
+
+/** "4 × 2.5 kg · 4 at £14.49" */
+export function describeQuantity(packSize: string | undefined, qty: number, unitPricePence: number) {
+  const quantity = t('orders.quantityAt', { qty, price: formatPence(unitPricePence) });
+  return packSize ? `${packSize}\u00A0· ${unbroken(quantity)}` : quantity;
+}
 
 export const describeCard = ({ brand, last4 }: CardFace) => t('checkout.card.name', { brand, last4 });
 

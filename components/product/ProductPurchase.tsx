@@ -76,7 +76,7 @@ const styles = StyleSheet.create({
   },
   above: { marginTop: -spacing.md },
   words: { flexShrink: 1 },
-  controls: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  controls: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   beside: { flex: 1, maxWidth: 460, minWidth: 320, marginLeft: 'auto' },
-  main: { flex: 1 },
+  main: { flex: 1, paddingHorizontal: spacing.sm },
 });

@@ -32,6 +32,9 @@ export function PromotionCarousel({ promotions, tall, style }: Props) {
   const carousel = useRef<CarouselRef>(null);
   const sliding = useRef(false);
   const [nearest, setNearest] = useState(0);
+  // The carousel follows its banner through a new order. Until it is touched, the new first one should lead.
+  const [leaderWhenMoved, setLeaderWhenMoved] = useState<string>();
+  const leader = leaderWhenMoved ?? promotions[0]?.id;
   const animated = !useReducedMotion();
   const { largeText } = useLayout();
   const { fontScale } = useWindowDimensions();
@@ -45,6 +48,7 @@ export function PromotionCarousel({ promotions, tall, style }: Props) {
     <View role="region" aria-label={t('home.promotions.title')} style={style}>
       <View style={styles.bleed} onPointerDown={() => (sliding.current = false)}>
         <Carousel
+          key={leader}
           ref={carousel}
           data={promotions}
           keyExtractor={({ id }) => id}
@@ -52,7 +56,10 @@ export function PromotionCarousel({ promotions, tall, style }: Props) {
           animation={SLIDE}
           style={{ height }}
           onConfigurePanGesture={leaveScrollingToThePage}
-          onScrollStart={() => (sliding.current = true)}
+          onScrollStart={() => {
+            sliding.current = true;
+            setLeaderWhenMoved(leader);
+          }}
           onSnapToItem={() => (sliding.current = false)}
           onProgressChange={(progress) => setNearest(Math.max(0, Math.round(progress)))}
           renderItem={({ item, index }) => (

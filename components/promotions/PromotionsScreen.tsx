@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { BasketStepper } from '@/components/basket/BasketStepper';
+import { BesideBasket } from '@/components/catalogue/BesideBasket';
 import { SectionedList } from '@/components/favourites/SectionedList';
 import { sectionItems } from '@/components/favourites/sectionItems';
 import { RangeStatus } from '@/components/home/RangeStatus';
@@ -26,41 +27,37 @@ export function PromotionsScreen() {
     },
   ]);
   return (
-    <Screen
-      back
-      readable
-      scroll={count === 0}
-      area="promotions"
-      title={t('home.promotions.title')}
-      subtitle={count > 0 ? t('home.promotions.count', { count }) : undefined}
-      action={{
-        label: t('home.promotions.basket'),
-        icon: 'cart',
-        iconOnly: true,
-        onPress: () => router.navigate('/basket'),
-      }}
-    >
-      {count > 0 ? (
-        <SectionedList
-          items={items}
-          renderRow={({ productId, endsAt }) => (
-            <ProductRow
-              productId={productId}
-              note={describeOfferEnd(endsAt, now)}
-              trailing={<BasketStepper productId={productId} />}
-            />
-          )}
-        />
-      ) : (
-        <RangeStatus>
-          <EmptyState
-            icon="pricetags-outline"
-            title={t('home.promotions.empty.title')}
-            hint={t('home.promotions.empty.hint')}
-            action={{ label: t('favourites.empty.browse'), onPress: () => router.dismissTo('/catalogue') }}
+    <BesideBasket>
+      <Screen
+        back
+        readable
+        scroll={count === 0}
+        area="promotions"
+        title={t('home.promotions.title')}
+        subtitle={count > 0 ? t('home.promotions.count', { count }) : undefined}
+      >
+        {count > 0 ? (
+          <SectionedList
+            items={items}
+            renderRow={({ productId, endsAt }) => (
+              <ProductRow
+                productId={productId}
+                note={describeOfferEnd(endsAt, now)}
+                trailing={<BasketStepper productId={productId} />}
+              />
+            )}
           />
-        </RangeStatus>
-      )}
-    </Screen>
+        ) : (
+          <RangeStatus>
+            <EmptyState
+              icon="pricetags-outline"
+              title={t('home.promotions.empty.title')}
+              hint={t('home.promotions.empty.hint')}
+              action={{ label: t('favourites.empty.browse'), onPress: () => router.dismissTo('/catalogue') }}
+            />
+          </RangeStatus>
+        )}
+      </Screen>
+    </BesideBasket>
   );
 }

@@ -23,9 +23,9 @@ interface Props {
 }
 
 export function Banner({ message, title, tone = 'info', icon, action, onDismiss, style, children }: Props) {
-  const { largeText } = useLayout();
+  const { largeText, narrow } = useLayout();
   const { tint, text } = tones[tone];
-  const stacked = largeText || (action?.label.length ?? 0) > 14;
+  const stacked = largeText || narrow || (action?.label.length ?? 0) > 14;
   const link = action && (
     <LinkButton title={action.label} color={text} onPress={action.onPress} style={stacked && styles.below} />
   );
@@ -35,7 +35,7 @@ export function Banner({ message, title, tone = 'info', icon, action, onDismiss,
       aria-live="polite"
       style={[styles.banner, { backgroundColor: tint }, style]}
     >
-      <Icon name={icon ?? statusIcons[tone]} color={text} />
+      {!largeText && <Icon name={icon ?? statusIcons[tone]} color={text} />}
       <View style={styles.words}>
         {title ? (
           <AppText variant="label" color={text}>

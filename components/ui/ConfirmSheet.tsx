@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { t } from '@/constants/translations';
+import { ActionPair } from './ActionPair';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
@@ -32,15 +33,19 @@ export function ConfirmSheet({
     <Sheet
       {...sheet}
       footer={
-        <>
-          <Button
-            title={confirmLabel}
-            tone={destructive ? 'error' : undefined}
-            loading={loading}
-            onPress={onConfirm}
-          />
-          <Button title={cancelLabel ?? t('common.cancel')} variant="secondary" onPress={sheet.onClose} />
-        </>
+        <ActionPair
+          main={
+            <Button
+              title={confirmLabel}
+              tone={destructive ? 'error' : undefined}
+              loading={loading}
+              onPress={onConfirm}
+            />
+          }
+          other={
+            <Button title={cancelLabel ?? t('common.cancel')} variant="secondary" onPress={sheet.onClose} />
+          }
+        />
       }
     >
       {message ? <AppText>{message}</AppText> : null}

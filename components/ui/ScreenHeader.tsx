@@ -15,11 +15,18 @@ export interface ScreenHeaderProps {
   action?: HeaderActionProps | HeaderActionProps[];
 }
 
+// Estimated, since measuring would draw a long title once at the wrong size.
+const TITLE_LETTER_WIDTH = 15;
+const roughWidth = ({ label, iconOnly }: HeaderActionProps) => 56 + (iconOnly ? 0 : 7.5 * label.length);
+
 const goBack = () => (router.canGoBack() ? router.back() : router.replace('/'));
 
 export function ScreenHeader({ title, subtitle, back, action = [] }: ScreenHeaderProps) {
-  const { short, narrow, largeText, tablet } = useLayout();
-  const small = short || narrow || largeText || (!tablet && title.length > 16);
+  const { short, narrow, largeText, width } = useLayout();
+  const actions = [action].flat();
+  const controlsWidth = actions.reduce((sum, props) => sum + roughWidth(props), back ? 40 : 0);
+  const fits = title.length * TITLE_LETTER_WIDTH <= width - 2 * spacing.lg - controlsWidth;
+  const small = short || narrow || largeText || !fits;
   return (
     <View style={[styles.header, narrow && styles.narrow, short && styles.short]}>
       {back && (
@@ -52,7 +59,7 @@ export function ScreenHeader({ title, subtitle, back, action = [] }: ScreenHeade
           </AppText>
         ) : null}
       </View>
-      {[action].flat().map((props, index) => (
+      {actions.map((props, index) => (
         <HeaderAction key={index} {...props} />
       ))}
     </View>

@@ -43,6 +43,8 @@ export function SheetPanel({ title, subtitle, onClose, fill, footer, children }:
           enablePanDownToClose
           enableContentPanningGesture={false}
           enableOverDrag={false}
+          // Otherwise it hides padding below itself, which a browser scrolls into view to reach a field.
+          overDragResistanceFactor={0}
           handleComponent={SheetHeader}
           backgroundComponent={Background}
           onClose={closeAfterDrag}

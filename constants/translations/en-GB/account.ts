@@ -46,11 +46,10 @@ export const account = {
   },
   cards: 'Saved cards',
   branches: 'Branches',
-  branchesHint: 'Opening hours, telesales and directions',
+  branchesHint: 'Hours, telesales and directions',
   passkeys: 'Passkeys',
   noPasskeys: 'No passkeys yet',
-  passkeysHint:
-    'A passkey signs you in with your face, fingerprint or screen lock, with no code to wait for.',
+  passkeysHint: 'Sign in with your face, fingerprint or screen lock, with no code to wait for.',
   passkeysUnsupported: 'This device or address cannot use passkeys.',
   passkeysNotLoaded: 'Could not load your passkeys',
   addPasskey: 'Add a passkey',

@@ -59,7 +59,7 @@ export const checkout = {
   },
   savedCards: {
     none: 'No saved cards',
-    noneHint: 'Tick "Save this card" when you next pay, and it will appear here.',
+    noneHint: 'Tick “Save this card” when you next pay, and it will appear here.',
     failed: 'We could not load your cards',
     remove: 'Remove {{card}}',
     removeTitle: 'Remove {{card}}?',
@@ -72,7 +72,6 @@ export const checkout = {
     summary: 'Your order',
     showLines_one: 'Show {{count}} line',
     showLines_other: 'Show {{count}} lines',
-    quantity: '{{pack}} · {{qty}} at {{price}}',
     pay: 'Pay {{amount}} with {{brand}} {{last4}}',
     pricesChanged_one: 'A price has changed',
     pricesChanged_other: '{{count}} prices have changed',

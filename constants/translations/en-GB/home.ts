@@ -45,7 +45,6 @@ export const home = {
     place: '{{place}} of {{total}}',
     now: 'Now {{price}} · {{pack}}',
     current: 'On offer now',
-    basket: 'Open the basket',
     yours: 'On products you buy',
     others: 'More offers',
     empty: { title: 'No promotions just now', hint: 'New offers show here and on Home as they start.' },

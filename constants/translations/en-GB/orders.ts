@@ -17,6 +17,7 @@ export const orders = {
   fulfilment: { collect: 'Collection', deliver: 'Delivery' },
   collectFrom: 'Collect from {{branch}}',
   deliverTo: 'Deliver to {{label}}',
+  quantityAt: '{{qty}} at {{price}}',
   reorder: 'Reorder',
   reorderLabel: 'Reorder {{number}}',
   pay: 'Pay now',
