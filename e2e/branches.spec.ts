@@ -17,6 +17,9 @@ test('acceptance check 10: with location denied, a postcode sorts branches by di
   await expect(page.getByText(/^Location is off/)).toBeVisible();
   await expect(names(page)).toHaveText(branches.map(({ name }) => name).sort());
 
+  await search(page, 'E99 1AA');
+  await expect(page.getByRole('alert')).toContainText('E99 1AA');
+
   await search(page, 'm11ae');
   await expect(page.getByText('Nearest to M1 1AE first')).toBeVisible();
   expect((await names(page).allTextContents()).slice(0, 4)).toEqual([
@@ -86,6 +89,19 @@ test('a chosen branch is saved, and the list is still there with the server unre
   await page.reload();
   await search(page, 'CF10 1EP');
   await expect(names(page).first()).toHaveText('Cardiff');
+});
+
+test('directions open in a tab of their own, and the app stays', async ({ page, customer: _signedIn }) => {
+  await page.addInitScript(() => {
+    window.open = (...asked) => void sessionStorage.setItem('opened', asked.join(' '));
+  });
+  await page.route(/^https:/, (route) => route.abort());
+  await page.goto('/branches');
+  await page.getByRole('button', { name: 'Directions to Belfast' }).click();
+  expect(await page.evaluate(() => sessionStorage.getItem('opened'))).toMatch(
+    /destination=54\.\d+,-5\.\d+ _blank/,
+  );
+  await expect(page).toHaveURL('/branches');
 });
 
 test('says when branches cannot be loaded, and recovers', async ({ page, customer: _signedIn }) => {

@@ -126,7 +126,7 @@ for (const reducedMotion of ['no-preference', 'reduce']) {
     customer,
   }) => {
     await page.emulateMedia({ reducedMotion });
-    // The offers are reordered, and the carousel restarts, until the first sync has ended.
+    // The leading offer can change until the first sync has ended.
     await page.goto('/', { waitUntil: 'networkidle' });
     await expect(page.getByText(customer.businessName)).toBeVisible();
     const carousel = region(page, 'Promotions');
@@ -141,6 +141,21 @@ for (const reducedMotion of ['no-preference', 'reduce']) {
     await expect(page.getByRole('heading', { name })).toBeVisible();
   });
 }
+
+test('the banner in view stays there when the offers are reordered', async ({ page, db, customer }) => {
+  await page.goto('/', { waitUntil: 'networkidle' });
+  const carousel = region(page, 'Promotions');
+  await carousel.getByRole('button', { name: 'Next promotion' }).click();
+  await expect(carousel).toContainText('2 of 6');
+  const shown = await carousel.getByRole('link').textContent();
+
+  const [scampi] = await productsNamed(db, 'Trial langoustines');
+  await addPromotion(db, scampi.id, 750);
+  await orderedBy({ db, customer }, 1, [[scampi, 1]]);
+  await page.evaluate(() => window.dispatchEvent(new Event('online')));
+  await expect(carousel).toContainText('3 of 6');
+  await expect(carousel.getByRole('link')).toHaveText(shown);
+});
 
 test("all promotions lead with the customer's own products, and one that ends leaves, offline too", async ({
   page,

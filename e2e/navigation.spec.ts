@@ -122,6 +122,27 @@ test('rotating keeps the checkout step', async ({ page, signInAs }) => {
   await expect(page.getByText('Step 2 of 4')).toBeVisible();
 });
 
+test('the chosen order, and the text in a page of More, are kept through a change of shape', async ({
+  page,
+  signInAs,
+}) => {
+  const [, order] = (await (await signInAs(DEMO_EMAIL)).get('/orders')).items;
+  await page.setViewportSize({ width: 1180, height: 820 });
+  await page.goto('/orders');
+  await page.getByText(order.number, { exact: true }).click();
+  await rotate(page);
+  await expect(heading(page, `Order ${order.number}`)).toBeHidden();
+  await rotate(page);
+  await expect(heading(page, `Order ${order.number}`)).toBeVisible();
+
+  await page.getByRole('tab', { name: 'More' }).click();
+  await page.getByLabel('Business name').fill('Half typed');
+  await expect(page.getByRole('button', { name: 'Saved cards' })).toBeVisible();
+  await rotate(page);
+  await expect(page.getByRole('button', { name: 'Saved cards' })).toBeHidden();
+  await expect(page.getByLabel('Business name')).toHaveValue('Half typed');
+});
+
 test('a sheet is accessible, survives rotation, and closes on Escape with focus returned', async ({
   page,
   customer: _,
