@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { AppProviders } from '@/components/AppProviders';
 import { RootStack } from '@/components/navigation/RootStack';
+import { SaveAsLayer } from '@/components/SaveAsLayer';
 import { NoticeLayer } from '@/components/ui/NoticeLayer';
 import { useAppFonts } from '@/hooks/useAppFonts';
 import { keepAppShell } from '@/services/device/appShell';
@@ -26,7 +27,9 @@ export default function RootLayout() {
     <GestureHandlerRootView>
       <StatusBar style="light" />
       <AppProviders>
-        <NoticeLayer>{fontsSettled && <RootStack />}</NoticeLayer>
+        <NoticeLayer>
+          <SaveAsLayer>{fontsSettled && <RootStack />}</SaveAsLayer>
+        </NoticeLayer>
       </AppProviders>
     </GestureHandlerRootView>
   );

@@ -21,6 +21,8 @@ test('a link to a product survives signing in and reloading, and back leads Home
   await expect(heading(page, name)).toBeVisible();
   await page.reload();
   await expect(heading(page, name)).toBeVisible();
+  await expect(page.getByText('Not provided', { exact: true })).toBeVisible();
+  await expect(page.getByText(/^Nutrition/)).toBeHidden();
   await page.getByRole('button', { name: 'Back' }).click();
   await expect(page.getByRole('tab', { name: 'Home', selected: true })).toBeVisible();
 });
@@ -141,6 +143,23 @@ test('the chosen order, and the text in a page of More, are kept through a chang
   await rotate(page);
   await expect(page.getByRole('button', { name: 'Saved cards' })).toBeHidden();
   await expect(page.getByLabel('Business name')).toHaveValue('Half typed');
+});
+
+test('rotating keeps the name typed for a saved basket, and going back closes its sheet', async ({
+  page,
+  signInAs,
+}) => {
+  await signInAs(DEMO_EMAIL);
+  await page.goto('/');
+  await page.getByRole('button', { name: /^Reorder last order.*lines/ }).click();
+  await page.getByRole('button', { name: 'Save basket as…' }).click();
+  await page.getByLabel('Basket name').fill('Half typed');
+  await rotate(page);
+  await expect(page.getByRole('heading', { name: 'Summary' })).toBeHidden();
+  await expect(page.getByRole('button', { name: 'Save', exact: true })).toBeInViewport({ ratio: 1 });
+  await expect(page.getByLabel('Basket name')).toHaveValue('Half typed');
+  await page.goBack();
+  await expect(page.getByRole('dialog')).toBeHidden();
 });
 
 test('a sheet is accessible, survives rotation, and closes on Escape with focus returned', async ({

@@ -1,6 +1,6 @@
-import { useState } from 'react';
+import { use } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SaveBasketSheet } from '@/components/savedBaskets/SaveBasketSheet';
+import { SaveAsContext } from '@/components/SaveAsLayer';
 import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -25,7 +25,7 @@ interface Props {
 /** Everything above an order's lines. */
 export function OrderOverview({ order, titled }: Props) {
   const dispatch = useAppDispatch();
-  const [saving, setSaving] = useState(false);
+  const saveAs = use(SaveAsContext);
   const lines = order.lines.map(({ productId, qty }) => ({ productId, qty }));
   const { state } = order.payment;
   return (
@@ -58,7 +58,7 @@ export function OrderOverview({ order, titled }: Props) {
           variant="secondary"
           icon="bookmark-outline"
           title={t('orders.detail.saveAsBasket')}
-          onPress={() => setSaving(true)}
+          onPress={() => saveAs?.(lines)}
           style={styles.action}
         />
       </View>
@@ -66,7 +66,6 @@ export function OrderOverview({ order, titled }: Props) {
         caption
         title={`${t('common.lines', { count: order.lineCount })} · ${t('orders.detail.linesHint')}`}
       />
-      <SaveBasketSheet open={saving} lines={lines} onClose={() => setSaving(false)} />
     </View>
   );
 }
