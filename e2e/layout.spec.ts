@@ -1,6 +1,7 @@
 import { addProduct } from '@/backend/testing/fixtures';
 import { basketChange } from '@/backend/features/basket/testing/basketChange';
 import { expect, test as base } from './fixtures';
+import { takeDetours } from './testing/detours';
 import { accessibilityFaults, geometryFaults } from './testing/inspectLayout';
 import { signIn, storeSession } from './testing/session';
 import { enlargeText, prepareTour, ROUTES, settle } from './testing/tour';
@@ -37,11 +38,15 @@ const test = base.extend({
   ],
 });
 
-/** Opens every screen by its link, as a visitor, a new customer and then a returning one. */
+/** Opens every screen by its link, then its steps and sheets, as a visitor, a new customer and then a returning one. */
 async function auditEveryScreen({ page, context, server, tour }, checks) {
   const faults = [];
   let current;
   page.on('console', (message) => message.type() === 'error' && faults.push(`${current}: ${message.text()}`));
+
+  async function inspect(view) {
+    for (const check of checks) faults.push(...(await check(page)).map((fault) => `${view}: ${fault}`));
+  }
 
   async function audit(route) {
     current = route;
@@ -49,7 +54,8 @@ async function auditEveryScreen({ page, context, server, tour }, checks) {
     await page.goto(path);
     await settle(page);
     expect(new URL(page.url()).pathname).toBe(path);
-    for (const check of checks) faults.push(...(await check(page)).map((fault) => `${route}: ${fault}`));
+    await inspect(route);
+    await takeDetours(page, route, inspect);
   }
 
   await audit('/sign-in');

@@ -46,4 +46,8 @@ test('a passkey is added, signs in and is removed', async ({ page, customer }) =
   await expect(page.getByText('No passkeys yet')).toBeVisible();
   await page.goto('/more');
   await expect(page.getByText(customer.email).first()).toBeVisible();
+  await button(page, 'Sign out').click();
+  await button(page, 'Sign in with a passkey').click();
+  await expect(page.getByRole('alert')).toContainText(/passkey/);
+  await expect(page).toHaveURL('/sign-in');
 });

@@ -51,7 +51,12 @@ function measureFaults() {
 export const geometryFaults = (page) => page.evaluate(measureFaults);
 
 export async function accessibilityFaults(page) {
-  const { violations } = await new AxeBuilder({ page })
+  const axe = new AxeBuilder({ page });
+  // What lies under a sheet is out of reach, and has been checked without it.
+  if (await page.getByRole('dialog').count()) axe.include('[role=dialog]');
+  const { violations } = await axe
+    // The other mode opens a second page for every check, to merge the results of frames.
+    .setLegacyMode()
     .options({ resultTypes: ['violations'] })
     .withTags(WCAG_22_AA)
     .analyze();
