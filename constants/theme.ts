@@ -85,6 +85,8 @@ export const sizes = {
   /** The least width and height of anything that can be pressed. */
   target: 48,
   stepper: 144,
+  /** The usual height of a product's row. */
+  row: 88,
   /** Forms, sheets and single columns stop growing here. */
   readable: 640,
   rail: 88,

@@ -1,8 +1,9 @@
-import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useState, type RefObject } from 'react';
 import { Keyboard, type TextInputKeyPressEvent } from 'react-native';
 
-type List = Pick<FlashListRef<unknown>, 'getLayout' | 'getWindowSize' | 'scrollToOffset'>;
+interface List {
+  reveal: (index: number, place: number) => void;
+}
 
 interface Stop {
   id: string;
@@ -28,9 +29,7 @@ function createWalk(list: RefObject<List | null>, after: RefObject<Focusable | n
     const field = fields.get(stop.id);
     awaited = field ? undefined : stop.id;
     field?.focus();
-    const top = list.current?.getLayout(stop.index)?.y ?? 0;
-    const offset = Math.max(0, top - (list.current?.getWindowSize().height ?? 0) * RESTING_PLACE);
-    list.current?.scrollToOffset({ offset, animated: false });
+    list.current?.reveal(stop.index, RESTING_PLACE);
   }
 
   const placeOf = (from: string) => stops.findIndex(({ id }) => id === from);

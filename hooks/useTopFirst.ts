@@ -1,4 +1,9 @@
-import { useEffect, useState } from 'react';
+import { startTransition, useState } from 'react';
+import { Platform } from 'react-native';
+import { useAfterPaint } from './useAfterPaint';
+
+// FlashList changes its layouts while rendering, and breaks if a keystroke makes React abandon that.
+const giveWayToTyping = Platform.OS === 'web' ? startTransition : (change: () => void) => change();
 
 /**
  * Changed items with the first `count` at once and the rest once those are painted. While someone types,
@@ -6,15 +11,7 @@ import { useEffect, useState } from 'react';
  */
 export function useTopFirst<Item>(items: Item[], count: number): Item[] {
   const [earlier, setEarlier] = useState(items);
-  // Not `useDeferredValue`: FlashList changes its layouts while rendering, and breaks if that is abandoned.
-  useEffect(() => {
-    let timer: ReturnType<typeof setTimeout> | undefined;
-    const frame = requestAnimationFrame(() => (timer = setTimeout(() => setEarlier(items))));
-    return () => {
-      cancelAnimationFrame(frame);
-      clearTimeout(timer);
-    };
-  }, [items]);
+  useAfterPaint(() => giveWayToTyping(() => setEarlier(items)), items);
   if (earlier === items || items.length <= count) return items;
   return [...items.slice(0, count), ...earlier.slice(count, items.length)];
 }

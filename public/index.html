@@ -22,6 +22,81 @@
       #root {
         display: flex;
       }
+      /* The bases of components/ui/elements. `:where` lets any of the app's styles override them. */
+      :where(.box, .words) {
+        box-sizing: border-box;
+        margin: 0;
+        border: 0 solid black;
+        padding: 0;
+      }
+      :where(.box) {
+        display: flex;
+        flex-direction: column;
+        flex-shrink: 0;
+        align-items: stretch;
+        align-content: flex-start;
+        min-width: 0;
+        min-height: 0;
+      }
+      :where(.target) {
+        background: none;
+        text-align: inherit;
+        cursor: pointer;
+        touch-action: manipulation;
+      }
+      :where(.target[aria-disabled]) {
+        cursor: default;
+      }
+      .target:active:not([aria-disabled]) {
+        opacity: 0.6;
+      }
+      :where(.words) {
+        font-weight: normal;
+        white-space: pre-wrap;
+        overflow-wrap: break-word;
+        unicode-bidi: plaintext;
+      }
+      :where(.words .words) {
+        white-space: inherit;
+        unicode-bidi: normal;
+      }
+      :where(.one-line) {
+        max-width: 100%;
+        overflow: hidden;
+        white-space: nowrap;
+        text-overflow: ellipsis;
+      }
+      :where(.clamped) {
+        display: -webkit-box;
+        -webkit-box-orient: vertical;
+        max-width: 100%;
+        overflow: clip;
+      }
+      .rows {
+        flex: 1;
+        contain: strict;
+        overflow: hidden auto;
+        overflow-anchor: none;
+        /* Without a layer of its own, a list is repainted as it scrolls. */
+        will-change: scroll-position;
+      }
+      .contain {
+        object-fit: contain;
+      }
+      .swipeable {
+        touch-action: pan-y;
+        user-select: none;
+      }
+      /* Where the browser can, it keeps a covered screen's layout and skips its upkeep. */
+      .concealed {
+        visibility: hidden;
+      }
+      @supports (content-visibility: hidden) {
+        .concealed {
+          visibility: inherit;
+          content-visibility: hidden;
+        }
+      }
       :focus-visible {
         outline: 2px solid #2563eb;
         outline-offset: -2px;

@@ -12,7 +12,7 @@ export default function TabLayout() {
     <Tabs
       backBehavior="history"
       detachInactiveScreens={Platform.OS !== 'web'}
-      screenOptions={{ headerShown: false, tabBarPosition: wide ? 'left' : 'bottom' }}
+      screenOptions={{ headerShown: false, lazy: false, tabBarPosition: wide ? 'left' : 'bottom' }}
       tabBar={(bar) => <TabBar {...bar} />}
       screenLayout={({ route, children }) => <TabScene name={route.name}>{children}</TabScene>}
       layout={({ state, children }) => (

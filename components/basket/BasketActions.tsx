@@ -1,14 +1,15 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from '@/components/ui/elements';
 import { radius, spacing } from '@/constants/theme';
 import { CheckoutButton } from './CheckoutButton';
 import { SaveAsButton } from './SaveAsButton';
 
 export function BasketActions() {
   return (
-    <View style={styles.actions}>
+    <Box style={styles.actions}>
       <SaveAsButton style={styles.save} />
       <CheckoutButton style={styles.checkout} />
-    </View>
+    </Box>
   );
 }
 

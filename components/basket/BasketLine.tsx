@@ -1,7 +1,8 @@
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { ProductRow } from '@/components/product/ProductRow';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
+import { Box } from '@/components/ui/elements';
 import { IconButton } from '@/components/ui/IconButton';
 import { LinkButton } from '@/components/ui/LinkButton';
 import { SwipeToRemove } from '@/components/ui/SwipeToRemove';
@@ -44,16 +45,16 @@ export function BasketLine({ productId, controls, brief, onSwap, style }: Props)
   const bin = <IconButton icon="close" label={removeLabel} color={colors.textSecondary} onPress={remove} />;
 
   const trailing = unavailable ? (
-    <View style={styles.controls}>
+    <Box style={styles.controls}>
       <LinkButton
         title={t('basket.skipped.swap')}
         label={t('basket.skipped.swapName', { name })}
         onPress={() => onSwap({ productId, qty })}
       />
       {bin}
-    </View>
+    </Box>
   ) : controls === 'remove' ? (
-    <View style={[styles.controls, styles.removing]}>
+    <Box style={[styles.controls, styles.removing]}>
       <AppText weight="bold">{qty}</AppText>
       <Button
         compact
@@ -63,12 +64,12 @@ export function BasketLine({ productId, controls, brief, onSwap, style }: Props)
         label={removeLabel}
         onPress={remove}
       />
-    </View>
+    </Box>
   ) : (
-    <View style={styles.controls}>
+    <Box style={styles.controls}>
       <BasketStepper productId={productId} />
       {controls === 'both' && bin}
-    </View>
+    </Box>
   );
 
   return (

@@ -1,10 +1,11 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { AlternativesSheet } from '@/components/search/AlternativesSheet';
 import { CardRow } from '@/components/ui/CardRow';
+import { Box } from '@/components/ui/elements';
 import { LinkButton } from '@/components/ui/LinkButton';
-import { colors, spacing } from '@/constants/theme';
+import { RowList } from '@/components/ui/RowList';
+import { colors, sizes, spacing } from '@/constants/theme';
 import { t } from '@/constants/translations';
 import type { ProductQuantity } from '@/domain/wire/common';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
@@ -23,8 +24,6 @@ interface Props {
   /** Scrolls with the lines, after the last. */
   children?: ReactNode;
 }
-
-const KEEP_OFFSET = { disabled: true };
 
 export function BasketList({ controls, pane, children }: Props) {
   const dispatch = useAppDispatch();
@@ -45,29 +44,28 @@ export function BasketList({ controls, pane, children }: Props) {
     <>
       {productIds.length === 0 ? (
         <ScrollView contentContainerStyle={styles.empty}>
-          <View style={styles.notes}>
+          <Box style={styles.notes}>
             <SkippedLines onSwap={setSwapping} />
-          </View>
+          </Box>
           <EmptyBasket pane={pane} />
         </ScrollView>
       ) : (
-        <FlashList
+        <RowList
+          rowHeight={sizes.row}
           data={productIds}
           keyExtractor={(productId) => productId}
           renderItem={renderLine}
-          maintainVisibleContentPosition={KEEP_OFFSET}
-          keyboardShouldPersistTaps="handled"
           ListHeaderComponent={
-            <View style={styles.notes}>
+            <Box style={styles.notes}>
               <UnavailableNote />
               <SkippedLines onSwap={setSwapping} />
               <RecentOrderNote />
               <ForgottenProducts />
-              <View />
-            </View>
+              <Box />
+            </Box>
           }
           ListFooterComponent={
-            <View style={styles.end}>
+            <Box style={styles.end}>
               {children}
               <LinkButton
                 title={t('basket.emptyIt')}
@@ -75,7 +73,7 @@ export function BasketList({ controls, pane, children }: Props) {
                 color={colors.error}
                 onPress={() => dispatch(emptyBasket())}
               />
-            </View>
+            </Box>
           }
         />
       )}

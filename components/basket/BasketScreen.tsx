@@ -1,9 +1,10 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { SearchButton } from '@/components/home/SearchButton';
 import { SavedBasketsSheet } from '@/components/savedBaskets/SavedBasketsSheet';
 import { Card } from '@/components/ui/Card';
+import { Box } from '@/components/ui/elements';
 import type { HeaderActionProps } from '@/components/ui/HeaderAction';
 import { Screen } from '@/components/ui/Screen';
 import { SectionTitle } from '@/components/ui/SectionTitle';
@@ -74,12 +75,12 @@ export function BasketScreen() {
       footer={count > 0 && !wide && footer}
     >
       <SplitView kind="summary" aside={summary}>
-        <View style={searchInHeader ? styles.gap : styles.tools}>
+        <Box style={searchInHeader ? styles.gap : styles.tools}>
           {!searchInHeader && <SearchButton prompt={t('basket.search')} style={styles.search} />}
           {count > 0 && !roomyRows && (
             <RemoveToggle variant="outlined" removing={removing} onChange={setRemoving} />
           )}
-        </View>
+        </Box>
         <BasketList controls={roomyRows ? 'both' : removing ? 'remove' : 'stepper'}>
           {cramped && (
             <Card>

@@ -1,5 +1,6 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
+import { Box } from '@/components/ui/elements';
 import { radius, spacing, tones } from '@/constants/theme';
 import { t } from '@/constants/translations';
 import { formatPence } from '@/domain/money';
@@ -25,14 +26,14 @@ export function DeliveryProgress({ subtotalPence }: Props) {
   const { tone, words } = standing(subtotalPence);
   const share = Math.min(1, subtotalPence / FREE_DELIVERY_PENCE);
   return (
-    <View style={styles.progress}>
+    <Box style={styles.progress}>
       <AppText variant="caption" weight="semibold" color={tone.text}>
         {words}
       </AppText>
-      <View aria-hidden style={[styles.track, { backgroundColor: tone.tint }]}>
-        <View style={{ width: `${share * 100}%`, backgroundColor: tone.solid }} />
-      </View>
-    </View>
+      <Box aria-hidden style={[styles.track, { backgroundColor: tone.tint }]}>
+        <Box style={{ width: `${share * 100}%`, backgroundColor: tone.solid }} />
+      </Box>
+    </Box>
   );
 }
 

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
+import { Box } from '@/components/ui/elements';
 import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { colors, radius, shadows, spacing, tones } from '@/constants/theme';
@@ -27,11 +28,11 @@ export function FloatingBasket({ onPress = openBasket }: Props) {
       style={styles.pill}
     >
       <Icon name="cart" size={24} color={colors.onSolid} />
-      <View style={styles.bubble}>
+      <Box style={styles.bubble}>
         <AppText variant="caption" weight="bold" color={colors.onSolid} maxFontSizeMultiplier={1.3}>
           {count}
         </AppText>
-      </View>
+      </Box>
       <AppText weight="bold" color={colors.onSolid} maxFontSizeMultiplier={1.3}>
         {total}
       </AppText>

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from '@/components/ui/elements';
 import { spacing } from '@/constants/theme';
 import { useLayout } from '@/hooks/useLayout';
 
@@ -13,10 +14,10 @@ interface Props {
 export function TotalBar({ totals, children }: Props) {
   const { short } = useLayout();
   return (
-    <View style={short ? styles.sideBySide : styles.stacked}>
-      <View style={[styles.stacked, short && styles.half]}>{totals}</View>
-      <View style={short && styles.half}>{children}</View>
-    </View>
+    <Box style={short ? styles.sideBySide : styles.stacked}>
+      <Box style={[styles.stacked, short && styles.half]}>{totals}</Box>
+      <Box style={short && styles.half}>{children}</Box>
+    </Box>
   );
 }
 

@@ -1,5 +1,6 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
+import { Box } from '@/components/ui/elements';
 import { colors, spacing } from '@/constants/theme';
 import { t } from '@/constants/translations';
 import { formatPence } from '@/domain/money';
@@ -30,30 +31,30 @@ export function TotalsTable({ totals, assuming, only }: Props) {
     },
   ];
   return (
-    <View style={styles.table}>
+    <Box style={styles.table}>
       {only !== 'total' &&
         rows.map(({ label, pence, color }) => (
-          <View key={label} accessible style={styles.row}>
+          <Box key={label} accessible style={styles.row}>
             <AppText variant="secondary" color={colors.textOnQuiet} style={styles.label}>
               {label}
             </AppText>
             <AppText variant="secondary" weight="semibold" color={color ?? colors.textOnQuiet}>
               {formatPence(pence)}
             </AppText>
-          </View>
+          </Box>
         ))}
       {only !== 'breakdown' && (
-        <View accessible style={[styles.row, !only && styles.ruled]}>
-          <View style={styles.totalLabel}>
+        <Box accessible style={[styles.row, !only && styles.ruled]}>
+          <Box style={styles.totalLabel}>
             <AppText variant="heading">{t('basket.totals.total')}</AppText>
             {assuming && <AppText variant="secondary">{t(`basket.totals.totalFor.${assuming}`)}</AppText>}
-          </View>
+          </Box>
           <AppText variant="heading" color={colors.price}>
             {formatPence(totals.totalPence)}
           </AppText>
-        </View>
+        </Box>
       )}
-    </View>
+    </Box>
   );
 }
 

@@ -1,5 +1,6 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from '@/components/ui/elements';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
@@ -33,8 +34,8 @@ export function CatalogueScreen() {
       title={t('catalogue.title')}
       subtitle={status === 'loading' ? t('common.loading') : t('catalogue.count', counted(found.total))}
     >
-      <View style={[styles.controls, short && styles.inline]}>
-        <View style={[styles.search, short && styles.half]}>
+      <Box style={[styles.controls, short && styles.inline]}>
+        <Box style={[styles.search, short && styles.half]}>
           <SearchField
             value={query}
             onChangeText={setQuery}
@@ -48,11 +49,11 @@ export function CatalogueScreen() {
             dot={filtered}
             onPress={() => setFiltering(true)}
           />
-        </View>
-        <View style={short && styles.fill}>
+        </Box>
+        <Box style={short && styles.fill}>
           <FilterChips filters={filters} onChange={setFilters} />
-        </View>
-      </View>
+        </Box>
+      </Box>
       {found.total > 0 ? (
         <>
           <PartialRangeBanner />

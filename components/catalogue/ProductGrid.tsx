@@ -1,7 +1,10 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { ProductTile } from '@/components/product/ProductTile';
+import { use, useEffect, useMemo, useRef } from 'react';
+import { StyleSheet } from 'react-native';
+import { ProductTile, TILE_PADDING } from '@/components/product/ProductTile';
+import { Box } from '@/components/ui/elements';
+import { RowList } from '@/components/ui/RowList';
+import type { RowListHandle } from '@/components/ui/rowListProps';
+import { TabFrameContext } from '@/components/ui/surroundings';
 import { sizes, spacing } from '@/constants/theme';
 import { useLayout } from '@/hooks/useLayout';
 import { useTopFirst } from '@/hooks/useTopFirst';
@@ -14,7 +17,7 @@ interface Props {
   onEndReached: () => void;
 }
 
-const NO_ANCHORING = { disabled: true };
+const ROW_HEIGHT = 245;
 
 type Row = { id: string; query: string }[];
 
@@ -25,58 +28,57 @@ const inRows = (tiles: Row, columns: number) =>
 
 /** The list's items are whole rows: its own columns need a second layout pass to level their heights. */
 export function ProductGrid({ products, query, searchKey, onEndReached }: Props) {
-  const { columns } = useLayout();
-  const [width, setWidth] = useState(0);
-  const list = useRef<FlashListRef<Row>>(null);
+  const { columns, width: windowWidth } = useLayout();
+  const width = use(TabFrameContext)?.width ?? windowWidth;
+  const list = useRef<RowListHandle>(null);
   const firstInView = useRef(0);
+  const columnsInView = useRef(columns);
   const tiles = useMemo(() => products.map(({ id }) => ({ id, query })), [products, query]);
   const rows = inRows(useTopFirst(tiles, columns), columns);
   const tileWidth = Math.floor((width - 2 * spacing.lg - (columns - 1) * spacing.md) / columns);
 
   useEffect(() => {
     firstInView.current = 0;
-    list.current?.scrollToOffset({ offset: 0, animated: false });
+    list.current?.scrollToTop();
   }, [searchKey]);
 
   useEffect(() => {
-    const index = Math.floor(firstInView.current / columns);
-    if (index > 0) void list.current?.scrollToIndex({ index, animated: false });
+    const index = Math.floor((firstInView.current * columnsInView.current) / columns);
+    columnsInView.current = columns;
+    if (index > 0) list.current?.reveal(index, 0);
   }, [columns]);
 
   return (
-    <View
-      style={styles.grid}
-      // A hidden tab measures as nothing, which must not unmount the list.
-      onLayout={({ nativeEvent }) => setWidth((before) => nativeEvent.layout.width || before)}
-    >
-      {width > 0 && (
-        <FlashList
-          ref={list}
-          data={rows}
-          renderItem={({ item }) => (
-            <View style={styles.row}>
-              {item.map((tile, column) => (
-                <ProductTile key={column} productId={tile.id} width={tileWidth} highlight={tile.query} />
-              ))}
-            </View>
-          )}
-          drawDistance={100}
-          maintainVisibleContentPosition={NO_ANCHORING}
-          keyboardShouldPersistTaps="handled"
-          onScroll={() => {
-            firstInView.current = (list.current?.getFirstVisibleIndex() ?? 0) * columns;
-          }}
-          onEndReached={onEndReached}
-          onEndReachedThreshold={2}
-          contentContainerStyle={styles.content}
-        />
+    <RowList
+      rowHeight={ROW_HEIGHT}
+      ref={list}
+      data={rows}
+      renderItem={({ item }) => (
+        <Box style={styles.row}>
+          {item.map((tile, column) => (
+            <ProductTile
+              key={column}
+              productId={tile.id}
+              width={tileWidth}
+              style={styles.tile}
+              highlight={tile.query}
+            />
+          ))}
+          {Array.from({ length: columns - item.length }, (_, gap) => (
+            <Box key={`gap${gap}`} style={styles.gap} />
+          ))}
+        </Box>
       )}
-    </View>
+      onFirstInViewChange={(row) => (firstInView.current = row)}
+      onEndReached={onEndReached}
+      contentContainerStyle={styles.content}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  grid: { flex: 1 },
+  tile: { flex: 1 },
+  gap: { flex: 1, padding: TILE_PADDING },
   content: { paddingTop: spacing.xs, paddingBottom: sizes.floatingClearance },
   row: { flexDirection: 'row', gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
 });

@@ -1,5 +1,5 @@
 import { useRef } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { describeDay, isTomorrow } from '@/components/orders/describe';
 import { AppText } from '@/components/ui/AppText';
 import { Tappable } from '@/components/ui/Tappable';
@@ -33,25 +33,25 @@ export function DayStrip({ days, chosen, now, onChoose }: Props) {
         const selected = day === chosen;
         const ink = selected ? colors.onSolid : undefined;
         return (
-          <Tappable
-            key={day}
-            role="radio"
-            aria-checked={selected}
-            label={describeDay(day, now)}
-            onPress={() => onChoose(day)}
-            onLayout={({ nativeEvent }) => selected && reveal(nativeEvent.layout.x)}
-            style={[styles.day, selected && styles.selected]}
-          >
-            <AppText variant="caption" weight="semibold" color={ink}>
-              {isTomorrow(day, now) ? t('checkout.slot.tomorrow') : formatLondon(day, 'EEE')}
-            </AppText>
-            <AppText variant="heading" color={ink}>
-              {formatLondon(day, 'd')}
-            </AppText>
-            <AppText variant="caption" color={ink}>
-              {formatLondon(day, 'MMM')}
-            </AppText>
-          </Tappable>
+          <View key={day} onLayout={({ nativeEvent }) => selected && reveal(nativeEvent.layout.x)}>
+            <Tappable
+              role="radio"
+              aria-checked={selected}
+              label={describeDay(day, now)}
+              onPress={() => onChoose(day)}
+              style={[styles.day, selected && styles.selected]}
+            >
+              <AppText variant="caption" weight="semibold" color={ink}>
+                {isTomorrow(day, now) ? t('checkout.slot.tomorrow') : formatLondon(day, 'EEE')}
+              </AppText>
+              <AppText variant="heading" color={ink}>
+                {formatLondon(day, 'd')}
+              </AppText>
+              <AppText variant="caption" color={ink}>
+                {formatLondon(day, 'MMM')}
+              </AppText>
+            </Tappable>
+          </View>
         );
       })}
     </ScrollView>

@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 import { describeQuantity } from '@/components/orders/describe';
 import { ProductPicture } from '@/components/product/ProductPicture';
 import { AppText } from '@/components/ui/AppText';
-import { spacing } from '@/constants/theme';
+import { RowList } from '@/components/ui/RowList';
+import { sizes, spacing } from '@/constants/theme';
 import { formatPence } from '@/domain/money';
 import { useLayout } from '@/hooks/useLayout';
 import { useAppSelector } from '@/hooks/useStore';
@@ -16,7 +16,8 @@ export function QuotedLines() {
   const { lines } = useAppSelector((state) => selectBasketQuote(state));
   const productOf = useAppSelector(selectProductLookup);
   return (
-    <FlashList
+    <RowList
+      rowHeight={sizes.row}
       data={lines}
       tabIndex={0}
       keyExtractor={({ productId }) => productId}

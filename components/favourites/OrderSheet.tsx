@@ -1,7 +1,7 @@
-import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AlternativesSheet } from '@/components/search/AlternativesSheet';
+import type { RowListHandle } from '@/components/ui/rowListProps';
 import { t } from '@/constants/translations';
 import { HOUR_MS } from '@/domain/londonTime';
 import { useNow } from '@/hooks/useNow';
@@ -11,7 +11,7 @@ import { addToBasket } from '@/store/basket';
 import type { SheetLine, SheetName } from '@/store/favourites';
 import { OrderSheetRow } from './OrderSheetRow';
 import { SectionedList } from './SectionedList';
-import { sectionItems, type Section, type SectionItem } from './sectionItems';
+import { sectionItems, type Section } from './sectionItems';
 
 interface Props {
   sheet: SheetName;
@@ -28,7 +28,7 @@ interface Props {
 export function OrderSheet({ sheet, sections, hint, query, onRemove, submitButton }: Props) {
   const dispatch = useAppDispatch();
   const now = useNow(HOUR_MS);
-  const list = useRef<FlashListRef<SectionItem<SheetLine>>>(null);
+  const list = useRef<RowListHandle>(null);
   const [replacing, setReplacing] = useState<SheetLine>();
   const items = sectionItems(sections);
   const stops = items.flatMap((item, index) =>
@@ -36,7 +36,7 @@ export function OrderSheet({ sheet, sections, hint, query, onRemove, submitButto
   );
   const walk = useQuantityWalk(list, stops, submitButton);
 
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
+  useEffect(() => list.current?.scrollToTop(), [query]);
 
   return (
     <View role="region" aria-label={t('favourites.sheet.label')} style={styles.sheet}>

@@ -2,6 +2,7 @@ import { useEffect, useRef } from 'react';
 import { Platform, StyleSheet, View, type TextInput, type TextInputKeyPressEvent } from 'react-native';
 import { describeOfferEnd } from '@/components/product/describeOfferEnd';
 import { ProductRow } from '@/components/product/ProductRow';
+import { Box } from '@/components/ui/elements';
 import { IconButton } from '@/components/ui/IconButton';
 import { LinkButton } from '@/components/ui/LinkButton';
 import { QuantityStepper } from '@/components/ui/QuantityStepper';
@@ -77,7 +78,7 @@ export function OrderSheetRow({ sheet, line, query, now, walk, onRemove, onSeeAl
       note={note.filter(Boolean).join(' · ')}
       trailing={
         name !== '' && (
-          <View style={styles.controls}>
+          <Box style={styles.controls}>
             {onRemove && tablet && (
               <IconButton
                 icon="heart"
@@ -87,7 +88,7 @@ export function OrderSheetRow({ sheet, line, query, now, walk, onRemove, onSeeAl
               />
             )}
             {control}
-          </View>
+          </Box>
         )
       }
     />

@@ -1,8 +1,9 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { use, type ReactElement, type Ref } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { CardRow } from '@/components/ui/CardRow';
+import { RowList } from '@/components/ui/RowList';
+import type { RowListHandle } from '@/components/ui/rowListProps';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { TabFrameContext } from '@/components/ui/surroundings';
 import { sizes, spacing } from '@/constants/theme';
@@ -13,18 +14,14 @@ interface Props<Row> {
   renderRow: (row: Row) => ReactElement;
   /** A quiet line under the last row. */
   hint?: string;
-  ref?: Ref<FlashListRef<SectionItem<Row>>>;
+  ref?: Ref<RowListHandle>;
 }
-
-// Drawing rows is nearly all the cost of opening the list, and "next" needs only one in hand.
-const ONE_ROW = 80;
-// Rows that swap places or are filtered must not drag the scroll position with them.
-const KEEP_OFFSET = { disabled: true };
 
 export function SectionedList<Row>({ items, renderRow, hint, ref }: Props<Row>) {
   const floating = use(TabFrameContext)?.floating;
   return (
-    <FlashList
+    <RowList
+      rowHeight={sizes.row}
       ref={ref}
       data={items}
       keyExtractor={(item) => item.key}
@@ -51,9 +48,6 @@ export function SectionedList<Row>({ items, renderRow, hint, ref }: Props<Row>) 
           </AppText>
         ) : null
       }
-      drawDistance={ONE_ROW}
-      maintainVisibleContentPosition={KEEP_OFFSET}
-      keyboardShouldPersistTaps="handled"
       contentContainerStyle={floating ? styles.clearOfBasket : styles.content}
     />
   );

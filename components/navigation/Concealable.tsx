@@ -1,22 +1,28 @@
-import { Platform, StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
+import { useLayoutEffect, useState } from 'react';
+import { Platform, type ViewStyle } from 'react-native';
+import { Provider, useStore } from 'react-redux';
+import { Box } from '@/components/ui/elements';
+import type { BoxProps } from '@/components/ui/elements/props';
 import { InViewContext } from '@/components/ui/surroundings';
+import { createLaggingStore } from '@/store/laggingStore';
 
-interface Props extends ViewProps {
+interface Props extends BoxProps {
   inView: boolean;
 }
 
-/**
- * Keeps something out of sight and out of the Tab order without taking away its size.
- * Under `display: none` a long list measures every row as empty and tries to draw them all.
- */
-export function Concealable({ inView, style, ...view }: Props) {
+// A class from public/index.html. Under `display: none`, a list would lose its size and its place.
+const concealed = Platform.OS === 'web' && ({ $$css: true, visibility: 'concealed' } as ViewStyle);
+
+/** Keeps something out of sight and out of the Tab order, where it redraws only after what is in sight. */
+export function Concealable({ inView, style, ...box }: Props) {
+  const source = useStore();
+  const [{ store, setLagging }] = useState(() => createLaggingStore(source));
+  useLayoutEffect(() => setLagging(!inView), [inView, setLagging]);
   return (
     <InViewContext value={inView}>
-      <View {...view} style={[style, !inView && styles.concealed]} />
+      <Provider store={store}>
+        <Box {...box} style={[style, !inView && concealed]} />
+      </Provider>
     </InViewContext>
   );
 }
-
-const styles = StyleSheet.create({
-  concealed: Platform.OS === 'web' ? ({ visibility: 'hidden' } as ViewStyle) : {},
-});

@@ -1,6 +1,7 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
+import { Box } from '@/components/ui/elements';
 import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { colors, sizes, spacing } from '@/constants/theme';
@@ -23,9 +24,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   }
 
   return (
-    <View style={[frame, { paddingLeft: insets.left, paddingBottom: insets.bottom }]}>
+    <Box style={[frame, { paddingLeft: insets.left, paddingBottom: insets.bottom }]}>
       {!wide && !short && <DemoMark />}
-      <View role="tablist" style={wide ? styles.column : styles.row}>
+      <Box role="tablist" style={wide ? styles.column : styles.row}>
         {TABS.map(({ name, icon }) => {
           const selected = state.routes[state.index]?.name === name;
           const color = selected ? colors.link : colors.textSecondary;
@@ -52,9 +53,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             </Tappable>
           );
         })}
-      </View>
+      </Box>
       {wide && <DemoMark brief />}
-    </View>
+    </Box>
   );
 }
 

@@ -1,12 +1,17 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FloatingBasket } from '@/components/basket/FloatingBasket';
 import { TabFrameContext } from '@/components/ui/surroundings';
 import { sizes } from '@/constants/theme';
+import { useDrawnAhead } from '@/hooks/useDrawnAhead';
 import { useLayout } from '@/hooks/useLayout';
 import { Scene } from './Scene';
-import { tabNamed } from './tabs';
+import { tabNamed, TABS } from './tabs';
+
+/** Unopened tabs are drawn one by one, this far apart, so that each is ready before it is tapped. */
+const DRAW_AHEAD_MS = 500;
 
 interface Props {
   name: string;
@@ -15,16 +20,19 @@ interface Props {
 
 /** Each tab reserves its own room for the basket pane, so that switching tabs never reflows a hidden list. */
 export function TabScene({ name, children }: Props) {
-  const { wide } = useLayout();
+  const { wide, width: windowWidth } = useLayout();
+  const drawn = useDrawnAhead(useIsFocused(), DRAW_AHEAD_MS * (1 + TABS.indexOf(tabNamed(name))));
   const safeArea = useSafeAreaInsets();
   const pane = wide && tabNamed(name).basketPane;
   const insets = wide
     ? { ...safeArea, left: 0, right: pane ? 0 : safeArea.right }
     : { ...safeArea, bottom: 0 };
+  const width =
+    windowWidth - safeArea.left - safeArea.right - (wide ? sizes.rail : 0) - (pane ? sizes.pane : 0);
   return (
-    <TabFrameContext value={{ insets, floating: pane ? null : <FloatingBasket /> }}>
+    <TabFrameContext value={{ insets, width, floating: pane ? null : <FloatingBasket /> }}>
       <View style={[styles.scene, pane && { marginRight: sizes.pane + safeArea.right }]}>
-        <Scene>{children}</Scene>
+        <Scene>{drawn && children}</Scene>
       </View>
     </TabFrameContext>
   );

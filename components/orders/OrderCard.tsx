@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { Box } from '@/components/ui/elements';
 import { Highlighted } from '@/components/ui/Highlighted';
 import { Tappable } from '@/components/ui/Tappable';
 import { colors, spacing, tones } from '@/constants/theme';
@@ -36,12 +37,12 @@ export function OrderCard({ order, lines, query, selected, onOpen }: Props) {
   return (
     <Card flush style={[styles.card, selected && styles.selected]}>
       <Tappable role="link" onPress={() => onOpen(order.id)} style={styles.link}>
-        <View style={styles.row}>
+        <Box style={styles.row}>
           <AppText variant="section">
             <Highlighted text={order.number} query={query} />
           </AppText>
           <StatusPill order={order} />
-        </View>
+        </Box>
         <AppText variant="secondary">{facts.join(' · ')}</AppText>
         {names !== '' && (
           <AppText variant="secondary" color={colors.text} numberOfLines={1}>
@@ -49,7 +50,7 @@ export function OrderCard({ order, lines, query, selected, onOpen }: Props) {
           </AppText>
         )}
       </Tappable>
-      <View style={[styles.row, styles.foot]}>
+      <Box style={[styles.row, styles.foot]}>
         <AppText variant="heading" color={colors.price}>
           {formatPence(order.totalPence)}
         </AppText>
@@ -64,7 +65,7 @@ export function OrderCard({ order, lines, query, selected, onOpen }: Props) {
         ) : (
           <ReorderButton key={order.id} order={order} />
         )}
-      </View>
+      </Box>
     </Card>
   );
 }

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -7,8 +6,9 @@ import { AlternativesSheet } from '@/components/search/AlternativesSheet';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { CardRow } from '@/components/ui/CardRow';
+import { RowList } from '@/components/ui/RowList';
 import { Screen } from '@/components/ui/Screen';
-import { colors, spacing } from '@/constants/theme';
+import { colors, sizes, spacing } from '@/constants/theme';
 import { t } from '@/constants/translations';
 import { formatLondon } from '@/domain/londonTime';
 import { isUnpaid } from '@/domain/orderStatus';
@@ -34,10 +34,10 @@ export function OrderDetail({ orderId, beside = false }: Props) {
 
   const body = order ? (
     <>
-      <FlashList
+      <RowList
+        rowHeight={sizes.row}
         data={order.lines}
         keyExtractor={({ productId }) => productId}
-        keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}
         ListHeaderComponent={
           <View style={styles.top}>

@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { RowList } from '@/components/ui/RowList';
 import { SearchField } from '@/components/ui/SearchField';
 import { sizes, spacing } from '@/constants/theme';
 import { t } from '@/constants/translations';
@@ -12,6 +12,8 @@ import { useAppDispatch } from '@/hooks/useStore';
 import { syncNow } from '@/store/sync';
 import { OrderCard } from './OrderCard';
 import { UnpaidOrderBanner } from './UnpaidOrderBanner';
+
+const CARD_HEIGHT = 165;
 
 interface Props {
   selectedId?: string;
@@ -29,15 +31,14 @@ export function OrderList({ selectedId, onOpen }: Props) {
       <View style={styles.top}>
         <SearchField placeholder={t('orders.search')} value={typed} onChangeText={setTyped} />
       </View>
-      <FlashList
+      <RowList
+        rowHeight={CARD_HEIGHT}
         data={orders}
         keyExtractor={({ order }) => order.id}
         renderItem={({ item }) => (
           <OrderCard {...item} query={query} selected={item.order.id === selectedId} onOpen={onOpen} />
         )}
-        keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
         refreshing={busy}
         onRefresh={() => run(() => dispatch(syncNow('orders')))}

@@ -1,6 +1,7 @@
-import { Image } from 'expo-image';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { useState } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { Box, Picture } from '@/components/ui/elements';
 import { Icon } from '@/components/ui/Icon';
 import { colors, radius } from '@/constants/theme';
 import { unavailableReason } from '@/domain/availability';
@@ -17,26 +18,25 @@ interface Props {
   style?: StyleProp<ViewStyle>;
 }
 
+const square = weakMapMemoize((size: number) => ({ width: size, height: size }));
+
 export function ProductPicture({ productId, size = 44, index = 0, style }: Props) {
   const product = useAppSelector((state) => selectProduct(state, productId));
   const [broken, setBroken] = useState<string>();
   const url = product?.imageUrls[index];
   const faded = product && unavailableReason(product);
   return (
-    <View aria-hidden style={[styles.frame, { width: size, height: size }, style]}>
+    <Box aria-hidden style={[styles.frame, square(size), style]}>
       {url && url !== broken ? (
-        <Image
-          source={absoluteUrl(url)}
-          recyclingKey={url}
-          contentFit="contain"
-          accessibilityLabel=""
+        <Picture
+          url={absoluteUrl(url)}
           onError={() => setBroken(url)}
           style={[styles.picture, faded && styles.faded]}
         />
       ) : (
         <Icon name="cube-outline" size={Math.round(size * 0.45)} color={colors.pale} />
       )}
-    </View>
+    </Box>
   );
 }
 

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
+import { Box } from '@/components/ui/elements';
 import { Highlighted } from '@/components/ui/Highlighted';
 import { Tappable } from '@/components/ui/Tappable';
 import { colors, spacing, tones } from '@/constants/theme';
@@ -49,15 +50,15 @@ export function ProductRow({
   const pictured = picture && !narrow;
   const name = product?.name ?? t('product.unknown');
   return (
-    <View testID={testID} style={[styles.item, style]}>
-      <View style={largeText ? styles.stack : styles.row}>
+    <Box testID={testID} style={[styles.item, style]}>
+      <Box style={largeText ? styles.stack : styles.row}>
         <Tappable
           role="link"
           onPress={onOpen ?? (() => openProduct(productId))}
           style={[styles.link, !largeText && styles.fill]}
         >
           {pictured && <ProductPicture productId={productId} size={PICTURE} />}
-          <View style={styles.fill}>
+          <Box style={styles.fill}>
             <AppText variant="label" color={unavailable && colors.textSecondary} numberOfLines={4}>
               {highlight ? <Highlighted text={name} query={highlight} /> : name}
             </AppText>
@@ -79,12 +80,12 @@ export function ProductRow({
               )
             )}
             {typeof note === 'string' ? note !== '' && <AppText variant="caption">{note}</AppText> : note}
-          </View>
+          </Box>
         </Tappable>
-        {trailing ? <View style={largeText && styles.end}>{trailing}</View> : null}
-      </View>
-      {below ? <View style={pictured && styles.indented}>{below}</View> : null}
-    </View>
+        {trailing ? <Box style={largeText && styles.end}>{trailing}</Box> : null}
+      </Box>
+      {below ? <Box style={pictured && styles.indented}>{below}</Box> : null}
+    </Box>
   );
 }
 

@@ -10,6 +10,7 @@ interface Props {
 /** A short row of tiles that scrolls sideways, out through the page's gutters. */
 export function ProductStrip({ productIds }: Props) {
   const { largeText } = useLayout();
+  const width = ROOMY_TILE_WIDTH * (largeText ? 1.4 : 1);
   return (
     <ScrollView
       horizontal
@@ -19,7 +20,7 @@ export function ProductStrip({ productIds }: Props) {
       contentContainerStyle={styles.tiles}
     >
       {productIds.map((id) => (
-        <ProductTile key={id} productId={id} width={ROOMY_TILE_WIDTH * (largeText ? 1.4 : 1)} />
+        <ProductTile key={id} productId={id} width={width} style={{ width }} />
       ))}
     </ScrollView>
   );

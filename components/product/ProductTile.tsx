@@ -1,6 +1,7 @@
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { BasketStepper } from '@/components/basket/BasketStepper';
 import { AppText } from '@/components/ui/AppText';
+import { Box } from '@/components/ui/elements';
 import { Highlighted } from '@/components/ui/Highlighted';
 import { Pill } from '@/components/ui/Pill';
 import { Tappable } from '@/components/ui/Tappable';
@@ -24,10 +25,10 @@ interface Props {
   style?: StyleProp<ViewStyle>;
 }
 
-const PADDING = 10;
+export const TILE_PADDING = 10;
 
 /** The narrowest tile that holds a whole stepper. */
-export const ROOMY_TILE_WIDTH = sizes.stepper + 2 * PADDING;
+export const ROOMY_TILE_WIDTH = sizes.stepper + 2 * TILE_PADDING;
 
 export function ProductTile({ productId, width, highlight, style }: Props) {
   const { largeText } = useLayout();
@@ -40,7 +41,7 @@ export function ProductTile({ productId, width, highlight, style }: Props) {
   const compact = width < ROOMY_TILE_WIDTH;
   const stacked = Boolean(unavailable) || largeText || (inBasket && !compact);
   return (
-    <View testID="product-tile" style={[styles.tile, { width }, style]}>
+    <Box testID="product-tile" style={[styles.tile, style]}>
       <Tappable role="link" onPress={() => openProduct(productId)} style={styles.link}>
         <ProductPicture productId={productId} size={84} style={styles.picture} />
         <AppText
@@ -62,32 +63,32 @@ export function ProductTile({ productId, width, highlight, style }: Props) {
         </AppText>
         {onOffer && <Pill label={t('product.offer')} tone="warning" style={styles.offer} />}
       </Tappable>
-      <View style={[styles.buy, compact && styles.low, stacked ? styles.stacked : styles.inline]}>
-        <View style={styles.price}>
+      <Box style={[styles.buy, compact && styles.low, stacked ? styles.stacked : styles.inline]}>
+        <Box style={styles.price}>
           <ProductPrice
             productId={productId}
             variant={compact ? 'secondary' : 'body'}
             muted={Boolean(unavailable)}
           />
-        </View>
+        </Box>
         {unavailable ? (
           <Pill label={t(`common.unavailable.${unavailable}`)} tone="error" style={styles.reason} />
         ) : (
           <BasketStepper productId={productId} compact={compact} />
         )}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 
 const styles = StyleSheet.create({
   tile: {
-    padding: PADDING,
+    padding: TILE_PADDING,
     borderRadius: radius.card,
     backgroundColor: colors.card,
     boxShadow: shadows.card,
   },
-  link: { flexGrow: 1, gap: 2 },
+  link: { position: 'relative', flexGrow: 1, gap: 2 },
   picture: { width: '100%', marginBottom: spacing.xs },
   name: { flexGrow: 1, minHeight: 38 },
   offer: { position: 'absolute', top: spacing.xs, left: spacing.xs },

@@ -1,12 +1,12 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { ProductRow } from '@/components/product/ProductRow';
 import { AppText } from '@/components/ui/AppText';
 import { CardRow } from '@/components/ui/CardRow';
+import { RowList } from '@/components/ui/RowList';
 import { SwipeToRemove } from '@/components/ui/SwipeToRemove';
-import { spacing } from '@/constants/theme';
+import { sizes, spacing } from '@/constants/theme';
 import { t } from '@/constants/translations';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { selectSavedBasket, setSavedQuantity } from '@/store/savedBaskets';
@@ -25,8 +25,9 @@ export function SavedLines({ basketId, header }: Props) {
   );
   const lastId = productIds?.at(-1);
   return (
-    <FlashList
-      data={productIds}
+    <RowList
+      rowHeight={sizes.row}
+      data={productIds ?? []}
       keyExtractor={(productId) => productId}
       renderItem={({ item, index }) => (
         <CardRow first={index === 0} last={item === lastId}>
@@ -35,7 +36,6 @@ export function SavedLines({ basketId, header }: Props) {
           </SwipeToRemove>
         </CardRow>
       )}
-      keyboardShouldPersistTaps="handled"
       ListHeaderComponent={header}
       ListFooterComponent={
         <AppText variant="secondary" style={styles.hint}>

@@ -1,10 +1,11 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { Platform, StyleSheet, View, type TextInput } from 'react-native';
 import { BasketStepper } from '@/components/basket/BasketStepper';
 import { NothingFound } from '@/components/catalogue/NothingFound';
 import { PartialRangeBanner } from '@/components/catalogue/PartialRangeBanner';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { RowList } from '@/components/ui/RowList';
+import type { RowListHandle } from '@/components/ui/rowListProps';
 import { SearchField } from '@/components/ui/SearchField';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { sizes, spacing } from '@/constants/theme';
@@ -27,7 +28,6 @@ interface Props {
 
 const IN_BROWSER = Platform.OS === 'web';
 const ABOVE_KEYBOARD = 5;
-const NO_ANCHORING = { disabled: true };
 const addToBasket = (productId: string) => <BasketStepper productId={productId} />;
 
 /** A search field over its results, which are the customer's own products until they type. */
@@ -35,7 +35,7 @@ export function ProductSearch({ initialQuery = '', renderTrailing = addToBasket 
   const [typed, setTyped] = useState(initialQuery);
   const field = useRef<TextInput>(null);
   const text = useRef('');
-  const list = useRef<FlashListRef<Result>>(null);
+  const list = useRef<RowListHandle>(null);
   const typeOver = useTypeOver(field, text);
   const { products, query, showMore } = useFoundProducts(typed, NO_FILTERS, false);
   const ownIds = useAppSelector(selectOwnProductIds);
@@ -58,7 +58,7 @@ export function ProductSearch({ initialQuery = '', renderTrailing = addToBasket 
 
   useEffect(() => {
     text.current = typed;
-    list.current?.scrollToOffset({ offset: 0, animated: false });
+    list.current?.scrollToTop();
   }, [typed]);
 
   return (
@@ -78,17 +78,14 @@ export function ProductSearch({ initialQuery = '', renderTrailing = addToBasket 
           ) : (
             <SectionTitle caption title={t('catalogue.search.own')} style={styles.own} />
           )}
-          <FlashList
+          <RowList
+            rowHeight={sizes.row}
             ref={list}
             data={results}
             renderItem={({ item }) => (
               <SearchResult {...item} renderTrailing={renderTrailing} aroundTrailing={typeOver} />
             )}
-            drawDistance={100}
-            maintainVisibleContentPosition={NO_ANCHORING}
-            keyboardShouldPersistTaps="handled"
             onEndReached={showMore}
-            onEndReachedThreshold={2}
             contentContainerStyle={styles.content}
           />
         </>

@@ -1,7 +1,10 @@
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { fonts, typography } from '@/constants/theme';
+import { Words } from './elements';
+import type { WordsProps } from './elements/props';
+import { ink } from './ink';
 
-interface Props extends TextProps {
+interface Props extends WordsProps {
   variant?: keyof typeof typography;
   weight?: keyof typeof fonts;
   /** A colour from the theme. */
@@ -11,16 +14,10 @@ interface Props extends TextProps {
 
 export function AppText({ variant = 'body', weight, color, align, style, ...text }: Props) {
   return (
-    <Text
+    <Words
       maxFontSizeMultiplier={2}
       {...text}
-      style={[
-        variants[variant],
-        weight && styles[weight],
-        align && styles[align],
-        color ? { color } : null,
-        style,
-      ]}
+      style={[variants[variant], weight && styles[weight], align && styles[align], ink[color ?? ''], style]}
     />
   );
 }

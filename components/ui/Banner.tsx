@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { radius, sizes, spacing, tones } from '@/constants/theme';
 import { t } from '@/constants/translations';
 import { useLayout } from '@/hooks/useLayout';
 import { AppText } from './AppText';
+import { Box } from './elements';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { LinkButton } from './LinkButton';
@@ -30,13 +31,13 @@ export function Banner({ message, title, tone = 'info', icon, action, onDismiss,
     <LinkButton title={action.label} color={text} onPress={action.onPress} style={stacked && styles.below} />
   );
   return (
-    <View
+    <Box
       role={tone === 'error' ? 'alert' : undefined}
       aria-live="polite"
       style={[styles.banner, { backgroundColor: tint }, style]}
     >
       {!largeText && <Icon name={icon ?? statusIcons[tone]} color={text} />}
-      <View style={styles.words}>
+      <Box style={styles.words}>
         {title ? (
           <AppText variant="label" color={text}>
             {title}
@@ -47,7 +48,7 @@ export function Banner({ message, title, tone = 'info', icon, action, onDismiss,
         </AppText>
         {children}
         {stacked && link}
-      </View>
+      </Box>
       {!stacked && link}
       {onDismiss && (
         <IconButton
@@ -58,7 +59,7 @@ export function Banner({ message, title, tone = 'info', icon, action, onDismiss,
           style={styles.dismiss}
         />
       )}
-    </View>
+    </Box>
   );
 }
 

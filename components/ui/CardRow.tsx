@@ -1,14 +1,16 @@
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { colors, radius } from '@/constants/theme';
+import { Box } from './elements';
+import type { BoxProps } from './elements/props';
 
-interface Props extends ViewProps {
+interface Props extends BoxProps {
   first: boolean;
   last: boolean;
 }
 
 /** One slice of a card, for a recycled list whose rows have no common parent. */
 export function CardRow({ first, last, style, ...view }: Props) {
-  return <View {...view} style={[styles.row, first && styles.first, last && styles.last, style]} />;
+  return <Box {...view} style={[styles.row, first && styles.first, last && styles.last, style]} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,7 +1,8 @@
 import { Fragment } from 'react';
-import { StyleSheet, Text } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { colors, fonts } from '@/constants/theme';
 import { highlightRanges } from '@/domain/search';
+import { Words } from './elements';
 
 interface Props {
   text: string;
@@ -16,7 +17,7 @@ export function Highlighted({ text, query }: Props) {
       {ranges.map(([start, end], index) => (
         <Fragment key={start}>
           {text.slice(ranges[index - 1]?.[1] ?? 0, start)}
-          <Text style={styles.match}>{text.slice(start, end)}</Text>
+          <Words style={styles.match}>{text.slice(start, end)}</Words>
         </Fragment>
       ))}
       {text.slice(ranges.at(-1)?.[1] ?? 0)}

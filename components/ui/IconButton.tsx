@@ -1,5 +1,6 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { colors, radius, sizes, tones } from '@/constants/theme';
+import { Box } from './elements';
 import { Icon, type IconName } from './Icon';
 import { Tappable, type TappableProps } from './Tappable';
 
@@ -18,10 +19,16 @@ export function IconButton({ icon, variant = 'plain', color, dot, style, ...tapp
   return (
     <Tappable
       {...tappable}
-      style={[styles.button, styles[variant], tappable.disabled && styles.disabled, style]}
+      style={[
+        styles.button,
+        styles[variant],
+        dot && styles.dotted,
+        tappable.disabled && styles.disabled,
+        style,
+      ]}
     >
       <Icon name={icon} size={24} color={ink} />
-      {dot && <View style={styles.dot} />}
+      {dot && <Box style={styles.dot} />}
     </Tappable>
   );
 }
@@ -37,6 +44,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   disabled: { opacity: 0.35 },
+  dotted: { position: 'relative' },
   dot: {
     position: 'absolute',
     top: 6,

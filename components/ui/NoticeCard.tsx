@@ -1,9 +1,10 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { colors, radius, shadows, spacing, tones } from '@/constants/theme';
 import { t } from '@/constants/translations';
 import { useLayout } from '@/hooks/useLayout';
 import { dismissNotice, type Notice } from '@/services/device/notices';
 import { AppText } from './AppText';
+import { Box } from './elements';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { LinkButton } from './LinkButton';
@@ -24,10 +25,10 @@ export function NoticeCard({ title, detail, tone = 'success', actions = [] }: No
     />
   ));
   return (
-    <View role="alert" style={styles.card}>
-      <View style={styles.row}>
+    <Box role="alert" style={styles.card}>
+      <Box style={styles.row}>
         <Icon name={statusIcons[tone]} color={tones[tone].tint} />
-        <View style={styles.words}>
+        <Box style={styles.words}>
           <AppText variant="label" color={colors.onSolid}>
             {title}
           </AppText>
@@ -38,7 +39,7 @@ export function NoticeCard({ title, detail, tone = 'success', actions = [] }: No
               </AppText>
             </ScrollView>
           ) : null}
-        </View>
+        </Box>
         {inline && links}
         <IconButton
           icon="close"
@@ -47,9 +48,9 @@ export function NoticeCard({ title, detail, tone = 'success', actions = [] }: No
           onPress={dismissNotice}
           style={styles.dismiss}
         />
-      </View>
-      {!inline && links.length > 0 && <View style={styles.actions}>{links}</View>}
-    </View>
+      </Box>
+      {!inline && links.length > 0 && <Box style={styles.actions}>{links}</Box>}
+    </Box>
   );
 }
 

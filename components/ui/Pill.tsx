@@ -1,6 +1,7 @@
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { radius, spacing, tones, type Tone } from '@/constants/theme';
 import { AppText } from './AppText';
+import { Box } from './elements';
 import { Icon, type IconName } from './Icon';
 
 interface Props {
@@ -13,12 +14,12 @@ interface Props {
 export function Pill({ label, tone = 'neutral', icon, style }: Props) {
   const { tint, text } = tones[tone];
   return (
-    <View style={[styles.pill, { backgroundColor: tint }, style]}>
+    <Box style={[styles.pill, { backgroundColor: tint }, style]}>
       {icon && <Icon name={icon} size={14} color={text} />}
       <AppText variant="caption" weight="semibold" color={text} style={styles.label}>
         {label}
       </AppText>
-    </View>
+    </Box>
   );
 }
 

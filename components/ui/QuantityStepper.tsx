@@ -3,7 +3,6 @@ import {
   Platform,
   StyleSheet,
   TextInput,
-  View,
   type FocusEvent,
   type StyleProp,
   type TextInputKeyPressEvent,
@@ -13,6 +12,7 @@ import { browserTextScale } from '@/constants/browserTextScale';
 import { colors, fonts, radius, sizes } from '@/constants/theme';
 import { t } from '@/constants/translations';
 import { MAX_QUANTITY } from '@/domain/limits';
+import { Box } from './elements';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 
@@ -101,7 +101,7 @@ export function QuantityStepper({
 
   // Tab stops only at the field, where the arrow keys step, so that a keyboard walks a long sheet quickly.
   return (
-    <View style={[styles.stepper, style]}>
+    <Box style={[styles.stepper, style]}>
       <Tappable
         label={t(bin ? 'common.quantity.remove' : 'common.quantity.decrease', { name })}
         tabIndex={-1}
@@ -140,7 +140,7 @@ export function QuantityStepper({
       >
         <Icon name="add" size={24} color={colors.onSolid} />
       </Tappable>
-    </View>
+    </Box>
   );
 }
 

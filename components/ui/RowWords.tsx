@@ -1,6 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { colors } from '@/constants/theme';
 import { AppText } from './AppText';
+import { Box } from './elements';
 
 interface Props {
   title: string;
@@ -11,7 +12,7 @@ interface Props {
 /** The title and detail that fill the middle of a menu, choice, check or switch row. */
 export function RowWords({ title, detail, color }: Props) {
   return (
-    <View style={styles.words}>
+    <Box style={styles.words}>
       <AppText variant="label" color={color}>
         {title}
       </AppText>
@@ -20,7 +21,7 @@ export function RowWords({ title, detail, color }: Props) {
           {detail}
         </AppText>
       ) : null}
-    </View>
+    </Box>
   );
 }
 

@@ -1,9 +1,10 @@
 import { router } from 'expo-router';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { colors, spacing } from '@/constants/theme';
 import { t } from '@/constants/translations';
 import { useLayout } from '@/hooks/useLayout';
 import { AppText } from './AppText';
+import { Box } from './elements';
 import { HeaderAction, type HeaderActionProps } from './HeaderAction';
 import { IconButton } from './IconButton';
 
@@ -28,7 +29,7 @@ export function ScreenHeader({ title, subtitle, back, action = [] }: ScreenHeade
   const fits = title.length * TITLE_LETTER_WIDTH <= width - 2 * spacing.lg - controlsWidth;
   const small = short || narrow || largeText || !fits;
   return (
-    <View style={[styles.header, narrow && styles.narrow, short && styles.short]}>
+    <Box style={[styles.header, narrow && styles.narrow, short && styles.short]}>
       {back && (
         <IconButton
           icon="arrow-back"
@@ -38,7 +39,7 @@ export function ScreenHeader({ title, subtitle, back, action = [] }: ScreenHeade
           style={styles.back}
         />
       )}
-      <View style={[styles.words, short && styles.inline]}>
+      <Box style={[styles.words, short && styles.inline]}>
         <AppText
           role="heading"
           variant={small ? 'heading' : 'title'}
@@ -58,11 +59,11 @@ export function ScreenHeader({ title, subtitle, back, action = [] }: ScreenHeade
             {subtitle}
           </AppText>
         ) : null}
-      </View>
+      </Box>
       {actions.map((props, index) => (
         <HeaderAction key={index} {...props} />
       ))}
-    </View>
+    </Box>
   );
 }
 

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { colors, sizes } from '@/constants/theme';
 import { useLayout } from '@/hooks/useLayout';
+import { Box } from './elements';
 
 interface Props {
   /** Always shown, and never remounted by rotation, so it keeps its scroll position and typed text. */
@@ -15,10 +16,10 @@ interface Props {
 export function SplitView({ children, aside, kind = 'detail' }: Props) {
   const { wide } = useLayout();
   return (
-    <View style={styles.split}>
-      <View style={wide && kind === 'detail' ? styles.list : styles.fill}>{children}</View>
-      {wide && <View style={[styles.aside, kind === 'detail' ? styles.fill : styles.summary]}>{aside}</View>}
-    </View>
+    <Box style={styles.split}>
+      <Box style={wide && kind === 'detail' ? styles.list : styles.fill}>{children}</Box>
+      {wide && <Box style={[styles.aside, kind === 'detail' ? styles.fill : styles.summary]}>{aside}</Box>}
+    </Box>
   );
 }
 

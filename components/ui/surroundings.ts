@@ -9,6 +9,8 @@ interface TabFrame {
   floating: ReactNode;
   /** The safe-area insets that the tab bar and the basket pane have not already taken up. */
   insets: EdgeInsets;
+  /** The room that they and those insets leave, where it is known without measuring. */
+  width?: number;
 }
 
 export const TabFrameContext = createContext<TabFrame | null>(null);

@@ -1,4 +1,5 @@
-import i18next from 'i18next';
+import { weakMapMemoize } from '@reduxjs/toolkit';
+import i18next, { type TFunction } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { account } from './en-GB/account';
 import { auth } from './en-GB/auth';
@@ -40,9 +41,19 @@ void i18next.use(initReactI18next).init({
   load: 'currentOnly',
   resources: { 'en-GB': { translation } },
   initAsync: false,
-  // React escapes what it draws.
-  interpolation: { escapeValue: false },
 });
 
-/** The language never changes while the app runs, so long lists need no subscription for each row. */
-export { t } from 'i18next';
+const lookUp = i18next.t as (key: string, options: object) => unknown;
+const templateOf = weakMapMemoize((key: string, count?: number) =>
+  lookUp(key, { count, returnObjects: true, skipInterpolation: true }),
+);
+
+/**
+ * The language never changes while the app runs, so rows need no subscription, and each phrase is looked up
+ * once: i18next's look-up costs as much as drawing the words.
+ */
+export const t = ((key: string, values?: { count?: number } & Record<string, unknown>) => {
+  const template = templateOf(key, values?.count);
+  if (typeof template !== 'string' || !values) return template;
+  return template.replace(/\{\{(\w+)\}\}/g, (_, name: string) => String(values[name] ?? ''));
+}) as TFunction;

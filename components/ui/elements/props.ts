@@ -1,0 +1,35 @@
+import type { ReactNode, Ref } from 'react';
+import type { ImageStyle, PressableProps, StyleProp, TextProps, View, ViewProps } from 'react-native';
+
+type Aria = Extract<keyof ViewProps, 'role' | `aria-${string}`>;
+
+/** A `View` that cannot be measured. To hold absolute children it must say `position: 'relative'`. */
+export type BoxProps = Pick<ViewProps, Aria | 'style' | 'children' | 'testID' | 'accessible'>;
+
+export interface WordsProps extends Pick<
+  TextProps,
+  | Aria
+  | 'style'
+  | 'children'
+  | 'id'
+  | 'numberOfLines'
+  | 'selectable'
+  | 'allowFontScaling'
+  | 'maxFontSizeMultiplier'
+> {
+  'aria-level'?: number;
+}
+
+export interface TargetProps extends Pick<PressableProps, Aria | 'disabled' | 'tabIndex'> {
+  onPress?: () => void;
+  style?: ViewProps['style'];
+  children?: ReactNode;
+  ref?: Ref<View>;
+}
+
+/** Decoration only: what it shows is also said in words nearby. */
+export interface PictureProps {
+  url: string;
+  onError?: () => void;
+  style?: StyleProp<ImageStyle>;
+}
