@@ -14,6 +14,8 @@ interface Layout {
   narrow: boolean;
   /** A phone on its side, where pinned bars must leave room for the content. */
   short: boolean;
+  /** The customer's text size, where 1 is the usual. */
+  textScale: number;
   /** Text is enlarged so far that things side by side should stack. */
   largeText: boolean;
 }
@@ -22,6 +24,7 @@ function measure(previous?: Layout): Layout {
   const { width, height, fontScale } = Dimensions.get('window');
   // An on-screen keyboard changes only the height, and must not turn a tablet into a phone.
   const tablet = previous?.width === width ? previous.tablet : Math.min(width, height) >= 600;
+  const textScale = fontScale * browserTextScale;
   return {
     width,
     height,
@@ -30,7 +33,8 @@ function measure(previous?: Layout): Layout {
     columns: tablet ? 4 : 2,
     narrow: width < 360,
     short: height < 500,
-    largeText: fontScale * browserTextScale >= 1.4,
+    textScale,
+    largeText: textScale >= 1.4,
   };
 }
 

@@ -1,4 +1,5 @@
 import { useIsFocused } from 'expo-router';
+import { useDeferredValue } from 'react';
 import { shallowEqual } from 'react-redux';
 import { SUGGESTIONS_SHOWN } from '@/domain/prediction/suggestions';
 import { selectBasketKnown, selectBasketProductIds } from '@/store/basket';
@@ -10,10 +11,11 @@ import { useAppSelector } from './useStore';
  * stays until the next visit, so that its tile does not vanish from under the finger.
  */
 export function useSuggestions(): string[] {
-  const focused = useIsFocused();
+  const focused = useDeferredValue(useIsFocused());
   const { leftOut } = useAppSelector(
     (state) => ({ visiting: focused && selectBasketKnown(state), leftOut: selectBasketProductIds(state) }),
-    (kept, latest) => kept.visiting === latest.visiting,
+    (kept, latest) =>
+      kept.visiting === latest.visiting && (latest.visiting || kept.leftOut === latest.leftOut),
   );
   const candidates = useAppSelector(
     (state) => selectSuggestedIds(state).slice(0, leftOut.length + SUGGESTIONS_SHOWN),

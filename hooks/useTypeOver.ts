@@ -1,4 +1,4 @@
-import type { RefObject } from 'react';
+import { useMemo, type RefObject } from 'react';
 import type { TextInput, ViewProps } from 'react-native';
 
 /**
@@ -6,9 +6,12 @@ import type { TextInput, ViewProps } from 'react-native';
  * keyboard and its text is selected, so the next product is typed straight over the last.
  */
 export function useTypeOver(field: RefObject<TextInput | null>, text: RefObject<string>): ViewProps {
-  return {
-    onTouchEnd: () => {
-      if (field.current?.isFocused()) field.current.setSelection(0, text.current.length);
-    },
-  };
+  return useMemo(
+    () => ({
+      onTouchEnd: () => {
+        if (field.current?.isFocused()) field.current.setSelection(0, text.current.length);
+      },
+    }),
+    [field, text],
+  );
 }

@@ -1,12 +1,15 @@
-import type { MouseEvent, RefObject } from 'react';
+import { useMemo, type MouseEvent, type RefObject } from 'react';
 
 export function useTypeOver(field: RefObject<HTMLInputElement | null>) {
-  return {
-    onMouseDown: (event: MouseEvent) => {
-      if (event.target instanceof HTMLInputElement || document.activeElement !== field.current) return;
-      // Otherwise the browser moves the focus to the button.
-      event.preventDefault();
-      field.current?.select();
-    },
-  };
+  return useMemo(
+    () => ({
+      onMouseDown: (event: MouseEvent) => {
+        if (event.target instanceof HTMLInputElement || document.activeElement !== field.current) return;
+        // Otherwise the browser moves the focus to the button.
+        event.preventDefault();
+        field.current?.select();
+      },
+    }),
+    [field],
+  );
 }

@@ -97,6 +97,12 @@
           content-visibility: hidden;
         }
       }
+      input {
+        text-overflow: ellipsis;
+      }
+      input[inputmode='numeric'] {
+        text-overflow: clip;
+      }
       :focus-visible {
         outline: 2px solid #2563eb;
         outline-offset: -2px;

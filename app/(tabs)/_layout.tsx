@@ -3,11 +3,13 @@ import { Platform } from 'react-native';
 import { TabBar } from '@/components/navigation/TabBar';
 import { TABS } from '@/components/navigation/tabs';
 import { TabScene } from '@/components/navigation/TabScene';
+import { useBasketAhead } from '@/components/navigation/useBasketAhead';
 import { WideFrame } from '@/components/navigation/WideFrame';
 import { useLayout } from '@/hooks/useLayout';
 
 export default function TabLayout() {
   const { wide } = useLayout();
+  useBasketAhead();
   return (
     <Tabs
       backBehavior="history"

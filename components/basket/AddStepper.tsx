@@ -16,6 +16,8 @@ export interface AddStepperProps {
   productId: string;
   /** Too narrow for a stepper: shows one quantity button, which opens it. */
   compact?: boolean;
+  /** In a tile, where the stepper cannot widen. */
+  snug?: boolean;
   /** Applies to the stepper, and not to the plus or the quantity button. */
   style?: StyleProp<ViewStyle>;
 }
@@ -26,7 +28,7 @@ interface Props extends AddStepperProps {
 }
 
 /** A plus that adds one and turns into a stepper. An unavailable product can only be taken out. */
-export function AddStepper({ productId, qty, onChange, compact, style }: Props) {
+export function AddStepper({ productId, qty, onChange, compact, snug, style }: Props) {
   const product = useAppSelector((state) => selectProduct(state, productId));
   const [openFor, setOpenFor] = useState<string>();
   const name = product?.name ?? t('basket.unknownProduct');
@@ -59,6 +61,7 @@ export function AddStepper({ productId, qty, onChange, compact, style }: Props) 
       value={qty}
       onChange={change}
       removable
+      snug={snug && !compact}
       style={compact ? undefined : style}
     />
   );

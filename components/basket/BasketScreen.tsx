@@ -90,7 +90,7 @@ export function BasketScreen() {
           {barest && <SaveAsButton />}
         </BasketList>
       </SplitView>
-      <SavedBasketsSheet open={showingSaved} onClose={() => setShowingSaved(false)} />
+      <SavedBasketsSheet overBasket open={showingSaved} onClose={() => setShowingSaved(false)} />
     </Screen>
   );
 }

@@ -38,7 +38,12 @@ export function TotalsTable({ totals, assuming, only }: Props) {
             <AppText variant="secondary" color={colors.textOnQuiet} style={styles.label}>
               {label}
             </AppText>
-            <AppText variant="secondary" weight="semibold" color={color ?? colors.textOnQuiet}>
+            <AppText
+              variant="secondary"
+              weight="semibold"
+              color={color ?? colors.textOnQuiet}
+              style={styles.amount}
+            >
               {formatPence(pence)}
             </AppText>
           </Box>
@@ -49,7 +54,7 @@ export function TotalsTable({ totals, assuming, only }: Props) {
             <AppText variant="heading">{t('basket.totals.total')}</AppText>
             {assuming && <AppText variant="secondary">{t(`basket.totals.totalFor.${assuming}`)}</AppText>}
           </Box>
-          <AppText variant="heading" color={colors.price}>
+          <AppText variant="heading" color={colors.price} style={styles.amount}>
             {formatPence(totals.totalPence)}
           </AppText>
         </Box>
@@ -67,6 +72,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
+  amount: { marginLeft: 'auto' },
   label: { flexShrink: 1 },
   totalLabel: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, alignItems: 'baseline', columnGap: 6 },
   ruled: { marginTop: 2, paddingTop: spacing.xs, borderTopWidth: 1, borderTopColor: colors.border },

@@ -33,8 +33,17 @@ export function ProductGrid({ products, query, searchKey, onEndReached }: Props)
   const list = useRef<RowListHandle>(null);
   const firstInView = useRef(0);
   const columnsInView = useRef(columns);
-  const tiles = useMemo(() => products.map(({ id }) => ({ id, query })), [products, query]);
-  const rows = inRows(useTopFirst(tiles, columns), columns);
+  const rows = useTopFirst(
+    useMemo(
+      () =>
+        inRows(
+          products.map(({ id }) => ({ id, query })),
+          columns,
+        ),
+      [products, query, columns],
+    ),
+    1,
+  );
   const tileWidth = Math.floor((width - 2 * spacing.lg - (columns - 1) * spacing.md) / columns);
 
   useEffect(() => {

@@ -7,13 +7,14 @@ import { colors, radius, spacing } from '@/constants/theme';
 import { t } from '@/constants/translations';
 import { formatLondon } from '@/domain/londonTime';
 import { useLayout } from '@/hooks/useLayout';
+import { useReorder } from '@/hooks/useReorder';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
-import { addAllToBasket } from '@/store/basket';
 import { selectLastOrder, selectOrdersStatus } from '@/store/orders';
 import { syncNow } from '@/store/sync';
 
 export function ReorderCard() {
   const dispatch = useAppDispatch();
+  const reorder = useReorder();
   const { largeText } = useLayout();
   const order = useAppSelector(selectLastOrder);
   const status = useAppSelector(selectOrdersStatus);
@@ -21,10 +22,8 @@ export function ReorderCard() {
   const waiting = !order && status === 'loading';
 
   function press() {
-    if (order) {
-      dispatch(addAllToBasket(order.lines));
-      router.navigate('/basket');
-    } else if (first) router.navigate('/catalogue');
+    if (order) reorder(order.lines);
+    else if (first) router.navigate('/catalogue');
     else void dispatch(syncNow('orders'));
   }
 

@@ -16,8 +16,8 @@ const concealed = Platform.OS === 'web' && ({ $$css: true, visibility: 'conceale
 /** Keeps something out of sight and out of the Tab order, where it redraws only after what is in sight. */
 export function Concealable({ inView, style, ...box }: Props) {
   const source = useStore();
-  const [{ store, setLagging }] = useState(() => createLaggingStore(source));
-  useLayoutEffect(() => setLagging(!inView), [inView, setLagging]);
+  const [store] = useState(() => createLaggingStore(source));
+  useLayoutEffect(() => store.setLagging(!inView), [inView, store]);
   return (
     <InViewContext value={inView}>
       <Provider store={store}>

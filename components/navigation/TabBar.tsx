@@ -12,7 +12,10 @@ import { TABS } from './tabs';
 
 /** Bottom tabs, or a side rail on a wide tablet. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
-  const { wide, short, narrow } = useLayout();
+  const { width, wide, short, narrow, textScale, largeText } = useLayout();
+  // Five labels share the width, so they grow with the text size only as far as that allows.
+  const fontSize = narrow ? 11 : 12 * Math.min(textScale, wide ? 1.2 : width >= 600 ? 1.6 : 1.1);
+  const labelSize = { fontSize, lineHeight: Math.round(fontSize * 1.35) };
   const frame = wide
     ? [styles.rail, { width: sizes.rail + insets.left, paddingTop: insets.top + spacing.lg }]
     : [styles.bar, { paddingRight: insets.right }];
@@ -40,13 +43,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               onPress={() => open(name)}
               style={[styles.tab, wide ? styles.railTab : styles.barTab, short && styles.shortTab]}
             >
-              <Icon name={icon} size={24} color={color} />
+              <Icon name={icon} size={largeText ? 30 : 24} color={color} />
               <AppText
                 weight="semibold"
                 color={color}
                 numberOfLines={1}
-                maxFontSizeMultiplier={1.1}
-                style={narrow ? styles.narrowLabel : styles.label}
+                allowFontScaling={false}
+                style={labelSize}
               >
                 {label}
               </AppText>
@@ -68,7 +71,4 @@ const styles = StyleSheet.create({
   barTab: { flex: 1, minHeight: 60 },
   railTab: { minHeight: 76 },
   shortTab: { flexDirection: 'row', gap: spacing.sm, minHeight: sizes.target },
-  // Five labels share the width, so like the system's own tab bars they barely grow with the text size.
-  label: { fontSize: 12, lineHeight: 16 },
-  narrowLabel: { fontSize: 11, lineHeight: 16 },
 });

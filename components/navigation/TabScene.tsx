@@ -1,17 +1,12 @@
-import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FloatingBasket } from '@/components/basket/FloatingBasket';
 import { TabFrameContext } from '@/components/ui/surroundings';
 import { sizes } from '@/constants/theme';
-import { useDrawnAhead } from '@/hooks/useDrawnAhead';
 import { useLayout } from '@/hooks/useLayout';
 import { Scene } from './Scene';
-import { tabNamed, TABS } from './tabs';
-
-/** Unopened tabs are drawn one by one, this far apart, so that each is ready before it is tapped. */
-const DRAW_AHEAD_MS = 500;
+import { DRAW_AHEAD_MS, tabNamed, TABS } from './tabs';
 
 interface Props {
   name: string;
@@ -21,7 +16,6 @@ interface Props {
 /** Each tab reserves its own room for the basket pane, so that switching tabs never reflows a hidden list. */
 export function TabScene({ name, children }: Props) {
   const { wide, width: windowWidth } = useLayout();
-  const drawn = useDrawnAhead(useIsFocused(), DRAW_AHEAD_MS * (1 + TABS.indexOf(tabNamed(name))));
   const safeArea = useSafeAreaInsets();
   const pane = wide && tabNamed(name).basketPane;
   const insets = wide
@@ -32,7 +26,7 @@ export function TabScene({ name, children }: Props) {
   return (
     <TabFrameContext value={{ insets, width, floating: pane ? null : <FloatingBasket /> }}>
       <View style={[styles.scene, pane && { marginRight: sizes.pane + safeArea.right }]}>
-        <Scene>{drawn && children}</Scene>
+        <Scene drawAfterMs={DRAW_AHEAD_MS * (1 + TABS.indexOf(tabNamed(name)))}>{children}</Scene>
       </View>
     </TabFrameContext>
   );

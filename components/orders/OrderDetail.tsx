@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TotalsTable } from '@/components/basket/TotalsTable';
@@ -14,8 +13,9 @@ import { formatLondon } from '@/domain/londonTime';
 import { isUnpaid } from '@/domain/orderStatus';
 import type { OrderLine } from '@/domain/wire/orders';
 import { useOrder } from '@/hooks/useOrder';
+import { useReorder } from '@/hooks/useReorder';
 import { useAppDispatch } from '@/hooks/useStore';
-import { addAllToBasket, addToBasket } from '@/store/basket';
+import { addToBasket } from '@/store/basket';
 import { OrderLineRow } from './OrderLineRow';
 import { OrderOverview } from './OrderOverview';
 import { OrderUnavailable } from './OrderUnavailable';
@@ -29,6 +29,7 @@ interface Props {
 
 export function OrderDetail({ orderId, beside = false }: Props) {
   const dispatch = useAppDispatch();
+  const reorder = useReorder();
   const { order, failure, reload } = useOrder(orderId);
   const [replacing, setReplacing] = useState<OrderLine>();
 
@@ -67,14 +68,7 @@ export function OrderDetail({ orderId, beside = false }: Props) {
   );
 
   const addAll = order && (
-    <Button
-      icon="cart"
-      title={t('orders.detail.addAll')}
-      onPress={() => {
-        dispatch(addAllToBasket(order.lines));
-        router.push('/basket');
-      }}
-    />
+    <Button icon="cart" title={t('orders.detail.addAll')} onPress={() => reorder(order.lines)} />
   );
 
   if (beside) {

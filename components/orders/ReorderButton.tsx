@@ -1,11 +1,10 @@
-import { router } from 'expo-router';
 import { Button } from '@/components/ui/Button';
 import { t } from '@/constants/translations';
 import type { Order, OrderSummary } from '@/domain/wire/orders';
+import { useReorder } from '@/hooks/useReorder';
 import { useRequest } from '@/hooks/useRequest';
 import { useAppDispatch } from '@/hooks/useStore';
 import { showNotice } from '@/services/device/notices';
-import { addAllToBasket } from '@/store/basket';
 import { loadOrder } from '@/store/orders';
 
 interface Props {
@@ -15,15 +14,12 @@ interface Props {
 export function ReorderButton({ order }: Props) {
   const dispatch = useAppDispatch();
   const { run, busy } = useRequest();
-
-  function reorder({ lines }: Order) {
-    dispatch(addAllToBasket(lines));
-    router.push('/basket');
-  }
+  const reorder = useReorder();
 
   const fetchAndReorder = () =>
-    dispatch(loadOrder(order.id)).then(reorder, () =>
-      showNotice({ title: t('orders.reorderFailed'), tone: 'error' }),
+    dispatch(loadOrder(order.id)).then(
+      ({ lines }) => reorder(lines),
+      () => showNotice({ title: t('orders.reorderFailed'), tone: 'error' }),
     );
 
   return (
@@ -34,7 +30,7 @@ export function ReorderButton({ order }: Props) {
       title={t('orders.reorder')}
       label={t('orders.reorderLabel', { number: order.number })}
       loading={busy}
-      onPress={() => ('lines' in order ? reorder(order) : run(fetchAndReorder))}
+      onPress={() => ('lines' in order ? reorder(order.lines) : run(fetchAndReorder))}
     />
   );
 }

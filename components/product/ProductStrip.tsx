@@ -1,5 +1,6 @@
 import { ScrollView, StyleSheet } from 'react-native';
 import { spacing } from '@/constants/theme';
+import { useDrawnAhead } from '@/hooks/useDrawnAhead';
 import { useLayout } from '@/hooks/useLayout';
 import { ProductTile, ROOMY_TILE_WIDTH } from './ProductTile';
 
@@ -7,10 +8,15 @@ interface Props {
   productIds: readonly string[];
 }
 
+/** Tiles that start out of sight are drawn this long after the others. */
+const REST_AFTER_MS = 150;
+
 /** A short row of tiles that scrolls sideways, out through the page's gutters. */
 export function ProductStrip({ productIds }: Props) {
-  const { largeText } = useLayout();
+  const { largeText, width: windowWidth } = useLayout();
+  const whole = useDrawnAhead(false, REST_AFTER_MS);
   const width = ROOMY_TILE_WIDTH * (largeText ? 1.4 : 1);
+  const shown = whole ? productIds : productIds.slice(0, Math.ceil(windowWidth / width));
   return (
     <ScrollView
       horizontal
@@ -19,7 +25,7 @@ export function ProductStrip({ productIds }: Props) {
       style={styles.strip}
       contentContainerStyle={styles.tiles}
     >
-      {productIds.map((id) => (
+      {shown.map((id) => (
         <ProductTile key={id} productId={id} width={width} style={{ width }} />
       ))}
     </ScrollView>

@@ -27,11 +27,14 @@ interface Props {
 
 export const TILE_PADDING = 10;
 
+/** From here a price is too long to stand beside the button of a narrow tile. */
+const LONG_PRICE_PENCE = 100_000;
+
 /** The narrowest tile that holds a whole stepper. */
 export const ROOMY_TILE_WIDTH = sizes.stepper + 2 * TILE_PADDING;
 
 export function ProductTile({ productId, width, highlight, style }: Props) {
-  const { largeText } = useLayout();
+  const { largeText, short } = useLayout();
   const product = useAppSelector((state) => selectProduct(state, productId));
   const onOffer = useAppSelector((state) => Boolean(selectPrice(state, productId)?.endsAt));
   const inBasket = useAppSelector((state) => selectBasketQuantity(state, productId) > 0);
@@ -39,11 +42,13 @@ export function ProductTile({ productId, width, highlight, style }: Props) {
 
   const unavailable = unavailableReason(product);
   const compact = width < ROOMY_TILE_WIDTH;
-  const stacked = Boolean(unavailable) || largeText || (inBasket && !compact);
+  const stacked =
+    Boolean(unavailable) || largeText || (compact ? product.unitPricePence >= LONG_PRICE_PENCE : inBasket);
+  // A phone on its side goes without the picture, or no tile would fit in view with its price.
   return (
     <Box testID="product-tile" style={[styles.tile, style]}>
       <Tappable role="link" onPress={() => openProduct(productId)} style={styles.link}>
-        <ProductPicture productId={productId} size={84} style={styles.picture} />
+        {!short && <ProductPicture productId={productId} size={84} style={styles.picture} />}
         <AppText
           variant="secondary"
           weight="semibold"
@@ -61,7 +66,7 @@ export function ProductTile({ productId, width, highlight, style }: Props) {
             </AppText>
           )}
         </AppText>
-        {onOffer && <Pill label={t('product.offer')} tone="warning" style={styles.offer} />}
+        {onOffer && !short && <Pill label={t('product.offer')} tone="warning" style={styles.offer} />}
       </Tappable>
       <Box style={[styles.buy, compact && styles.low, stacked ? styles.stacked : styles.inline]}>
         <Box style={styles.price}>
@@ -74,7 +79,7 @@ export function ProductTile({ productId, width, highlight, style }: Props) {
         {unavailable ? (
           <Pill label={t(`common.unavailable.${unavailable}`)} tone="error" style={styles.reason} />
         ) : (
-          <BasketStepper productId={productId} compact={compact} />
+          <BasketStepper productId={productId} compact={compact} snug />
         )}
       </Box>
     </Box>

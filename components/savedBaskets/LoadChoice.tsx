@@ -1,10 +1,11 @@
-import { shallowEqual } from 'react-redux';
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { t } from '@/constants/translations';
+import { quoteLines } from '@/domain/basketQuote';
 import { MAX_QUANTITY } from '@/domain/limits';
 import type { SavedBasket } from '@/domain/wire/savedBaskets';
 import { useAppSelector } from '@/hooks/useStore';
-import { planFor, quoteFor } from '@/store/basket';
+import { planWith, selectBasketLines, selectPriceBook } from '@/store/basket';
+import { selectAssumedFulfilment } from '@/store/orders/selectors';
 import type { LoadMode } from '@/store/savedBaskets';
 import { linesAndTotal } from './wording';
 
@@ -16,18 +17,14 @@ interface Props {
 
 /** One way of loading, with the basket that it would give. */
 export function LoadChoice({ basket, mode, onPress }: Props) {
-  const { outcome, capped, skipped, takenCount } = useAppSelector((state) => {
-    const plan = planFor(state, basket.lines, mode);
-    return {
-      outcome: linesAndTotal(plan.lines.length, quoteFor(state, plan.lines)),
-      capped: plan.capped.length,
-      skipped: plan.skipped.length,
-      takenCount: plan.takenCount,
-    };
-  }, shallowEqual);
+  // Worked out here rather than in a selector, which would do it all again as the basket loads.
+  const book = useAppSelector(selectPriceBook);
+  const plan = planWith(book, useAppSelector(selectBasketLines), basket.lines, mode);
+  const quote = quoteLines(plan.lines, book, useAppSelector(selectAssumedFulfilment));
+  const [capped, skipped] = [plan.capped.length, plan.skipped.length];
 
   const details = [
-    outcome,
+    linesAndTotal(plan.lines.length, quote),
     capped > 0 &&
       t('savedBaskets.capped', { lines: t('common.lines', { count: capped }), max: MAX_QUANTITY }),
     skipped > 0 && t('savedBaskets.skipped', { lines: t('common.lines', { count: skipped }) }),
@@ -37,7 +34,7 @@ export function LoadChoice({ basket, mode, onPress }: Props) {
       icon={mode === 'replace' ? 'swap-horizontal' : 'git-merge-outline'}
       title={t(`savedBaskets.choice.${mode}`)}
       detail={details.filter(Boolean).join('\n')}
-      disabled={mode === 'replace' && takenCount === 0}
+      disabled={mode === 'replace' && plan.takenCount === 0}
       onPress={() => onPress(mode)}
     />
   );

@@ -13,9 +13,11 @@ import { SavedBasketList } from './SavedBasketList';
 interface Props {
   open: boolean;
   onClose: () => void;
+  /** Opened from the basket, so loading one has nowhere to go. */
+  overBasket?: boolean;
 }
 
-export function SavedBasketsSheet({ open, onClose }: Props) {
+export function SavedBasketsSheet({ open, onClose, overBasket }: Props) {
   const { wide } = useLayout();
   const count = useAppSelector((state) => selectPlacedBaskets(state).length);
   const [loadingId, setLoadingId] = useState<string>();
@@ -24,8 +26,8 @@ export function SavedBasketsSheet({ open, onClose }: Props) {
   function showBasket() {
     setLoadingId(undefined);
     onClose();
-    // A wide tablet already shows the basket in its pane. On the basket's own page this goes nowhere.
-    if (!wide) router.navigate('/basket');
+    // A wide tablet already shows the basket in its pane.
+    if (!wide && !overBasket) router.navigate('/basket');
   }
 
   if (open && loading)

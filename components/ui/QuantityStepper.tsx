@@ -8,10 +8,10 @@ import {
   type TextInputKeyPressEvent,
   type ViewStyle,
 } from 'react-native';
-import { browserTextScale } from '@/constants/browserTextScale';
 import { colors, fonts, radius, sizes } from '@/constants/theme';
 import { t } from '@/constants/translations';
 import { MAX_QUANTITY } from '@/domain/limits';
+import { useLayout } from '@/hooks/useLayout';
 import { Box } from './elements';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
@@ -32,12 +32,15 @@ interface Props {
   onFocus?: () => void;
   onKeyPress?: (event: TextInputKeyPressEvent) => void;
   autoFocus?: boolean;
+  /** Has no room to widen, so its digits grow less with the text size. */
+  snug?: boolean;
   style?: StyleProp<ViewStyle>;
   ref?: Ref<Pick<TextInput, 'focus'>>;
 }
 
-// Three digits must fit between the buttons.
-const MOST_TEXT_SCALE = 1.35;
+const DIGITS_WIDTH = 35;
+/** Three digits at this scale fit the narrowest field. */
+const SNUG_TEXT_SCALE = 1.35;
 
 export function QuantityStepper({
   name,
@@ -50,9 +53,11 @@ export function QuantityStepper({
   onFocus,
   onKeyPress,
   autoFocus,
+  snug,
   style,
   ref,
 }: Props) {
+  const scale = Math.min(useLayout().textScale, snug ? SNUG_TEXT_SCALE : 2);
   const input = useRef<TextInput>(null);
   // Only text that is not yet a quantity is held here: an empty field, or a 0 that must wait.
   const [draft, setDraft] = useState<{ id?: string; text: string }>();
@@ -128,8 +133,12 @@ export function QuantityStepper({
         autoFocus={autoFocus}
         selectTextOnFocus={Platform.OS !== 'web'}
         maxLength={String(MAX_QUANTITY).length}
-        maxFontSizeMultiplier={MOST_TEXT_SCALE}
-        style={[styles.field, value === 0 && styles.zero]}
+        allowFontScaling={false}
+        style={[
+          styles.field,
+          scale !== 1 && { fontSize: 17 * scale, width: Math.max(sizes.target, DIGITS_WIDTH * scale) },
+          value === 0 && styles.zero,
+        ]}
       />
       <Tappable
         label={t('common.quantity.increase', { name })}
@@ -164,7 +173,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
     textAlign: 'center',
     fontFamily: fonts.bold,
-    fontSize: 17 * Math.min(browserTextScale, MOST_TEXT_SCALE),
+    fontSize: 17,
     color: colors.textStrong,
   },
   zero: { color: colors.textSecondary },

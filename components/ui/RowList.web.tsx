@@ -50,10 +50,11 @@ export function RowList<Item>({ ref, data, keyExtractor, rowHeight, ...props }: 
   );
 
   // Place 0 is the header, which is always drawn so that it keeps its state.
+  const estimateSize = (place: number) => (place === 0 ? 0 : rowHeight);
   const list = useVirtualizer({
     count: data.length + 1,
     getScrollElement: () => scroller.current,
-    estimateSize: (place) => (place === 0 ? 0 : rowHeight),
+    estimateSize,
     getItemKey: useCallback(
       (place: number) => (keyExtractor && place > 0 ? keyExtractor(data[place - 1] as Item) : place),
       [data, keyExtractor],
@@ -62,7 +63,9 @@ export function RowList<Item>({ ref, data, keyExtractor, rowHeight, ...props }: 
     overscan: spareRows,
     initialRect: { width, height: Math.max(rowHeight, height - CHROME_HEIGHT) },
     observeElementRect: observeUnlessEmpty,
-    measureElement: (row, entry) => entry?.borderBoxSize[0]?.blockSize || rowHeight,
+    // Sizes come only from the browser's own reports, since asking for one would lay out the page.
+    measureElement: (row, entry, { indexFromElement }) =>
+      entry?.borderBoxSize[0]?.blockSize || estimateSize(indexFromElement(row)),
     useFlushSync: false,
   });
   const places = list.getVirtualItems();

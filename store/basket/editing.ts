@@ -2,21 +2,30 @@ import { randomUUID } from 'expo-crypto';
 import { t } from '@/constants/translations';
 import { unavailableReason } from '@/domain/availability';
 import { planBatch, type BatchLine, type BatchMode } from '@/domain/basketBatch';
+import type { PriceBook } from '@/domain/basketQuote';
 import type { ProductQuantity } from '@/domain/wire/common';
 import type { AppThunk, RootState } from '../types';
 import { selectPrice, selectProduct } from '../catalogue/selectors';
-import { selectBasketLine, selectBasketLines, selectBasketQuantity } from './selectors';
+import { selectBasketLine, selectBasketLines, selectBasketQuantity, selectPriceBook } from './selectors';
 import { linesEdited, type LineEdit } from './slice';
 
 export const nameOf = (state: RootState, productId: string) =>
   selectProduct(state, productId)?.name ?? t('basket.unknownProduct');
 
 /** A product that this device has not heard of yet is let through, and the server decides. */
-export const planFor = (state: RootState, batch: readonly BatchLine[], mode: BatchMode) =>
-  planBatch(selectBasketLines(state), batch, mode, (productId) => {
-    const product = selectProduct(state, productId);
+export const planWith = (
+  book: PriceBook,
+  basket: readonly ProductQuantity[],
+  batch: readonly BatchLine[],
+  mode: BatchMode,
+) =>
+  planBatch(basket, batch, mode, (productId) => {
+    const product = book.product(productId);
     return product && unavailableReason(product);
   });
+
+export const planFor = (state: RootState, batch: readonly BatchLine[], mode: BatchMode) =>
+  planWith(selectPriceBook(state), selectBasketLines(state), batch, mode);
 
 export const editLines =
   (edits: LineEdit[]): AppThunk =>

@@ -1,4 +1,4 @@
-export { nameOf, planFor } from './editing';
+export { nameOf, planWith } from './editing';
 export { namesOf, offerUndo } from './notices';
 export {
   quoteFor,
@@ -9,6 +9,7 @@ export {
   selectBasketQuantity,
   selectBasketQuote,
   selectBasketWaiting,
+  selectPriceBook,
   selectPriceChanges,
   selectSkippedLines,
   selectUnavailableIds,

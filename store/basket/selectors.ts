@@ -31,7 +31,7 @@ export const selectBasketProductIds = createSelector(
   },
 );
 
-const selectPriceBook = createSelector(
+export const selectPriceBook = createSelector(
   [selectProductLookup, selectPriceLookup],
   (product, price): PriceBook => ({ product, price }),
 );

@@ -92,6 +92,8 @@ const slice = createSlice({
         payload.edits.filter((edit) => edit.qty > 0),
       );
       const skipped = stillSkipped.length < before.skipped.length ? stillSkipped : before.skipped;
+      // Immer would walk every line of a record that is not frozen already.
+      for (const record of [lines, unsent]) Object.freeze(record);
       return { ...before, lines, unsent, lastSeq, skipped, deviceId: payload.deviceId };
     },
 
@@ -107,7 +109,7 @@ const slice = createSlice({
         // Keeping the same object spares the row a redraw.
         lines[productId] = known && shallowEqual(known, line) ? known : line;
       }
-      if (!shallowEqual(held, lines)) state.lines = lines;
+      if (!shallowEqual(held, lines)) state.lines = Object.freeze(lines);
       state.serverStamp = Date.parse(basket.updatedAt);
     },
 
