@@ -79,7 +79,7 @@ export function RowList<Item>({ ref, data, keyExtractor, rowHeight, ...props }: 
   }));
 
   const firstInView = Math.max(0, (list.range?.startIndex ?? 0) - 1);
-  useEffect(() => onFirstInViewChange?.(firstInView), [onFirstInViewChange, firstInView]);
+  useEffect(() => void onFirstInViewChange?.(firstInView), [onFirstInViewChange, firstInView]);
 
   const endInSight = (list.range?.endIndex ?? 0) + ROWS_FROM_END >= data.length && data.length > 0;
   const reachEnd = useEffectEvent(() => onEndReached?.());
