@@ -26,6 +26,29 @@ test("the keyboard covers neither a sheet's field nor its button", async ({ page
   await expect(button(page, 'Save')).toBeInViewport(WHOLE);
 });
 
+test('a field keeps its focus, and its page keeps its button, as the keyboard opens', async ({
+  page,
+  viewport,
+  signInAs,
+}) => {
+  await signInAs(DEMO_EMAIL);
+  const quantity = /^Quantity of/;
+  for (const [path, role, name, action] of [
+    ['/catalogue', 'searchbox', /^Search/, 'Filters'],
+    ['/favourites', 'textbox', quantity, /^Add all to basket/],
+    ['/usual-order', 'textbox', quantity, /^Add all to basket/],
+    ['/account/profile', 'textbox', 'Business name', 'Save profile'],
+  ]) {
+    await page.setViewportSize(viewport);
+    await page.goto(path);
+    await settle(page);
+    await typeIn(page, page.getByRole(role, { name }).first());
+    await settle(page);
+    await expect(page.locator('input:focus'), path).toBeInViewport(WHOLE);
+    await expect(button(page, action), path).toBeInViewport(WHOLE);
+  }
+});
+
 test('a notch and a home bar cover no control', async ({ page, context, signInAs }) => {
   const { width, height } = page.viewportSize();
   const side = width > height ? 47 : 0;

@@ -1,32 +1,47 @@
 import { mkdirSync } from 'node:fs';
-import { chromium, type Browser, type ViewportSize } from '@playwright/test';
+import { chromium, type ViewportSize } from '@playwright/test';
 import { startDemo } from '@/backend/demo/start';
-import { storeSession } from '@/e2e/testing/session';
-import { prepareTour, settle } from '@/e2e/testing/tour';
+import { signIn, storeSession } from '@/e2e/testing/session';
+import { DEMO_EMAIL, prepareTour, settle } from '@/e2e/testing/tour';
 import './build';
 import { chromiumPath } from './machine/programs';
 
 const FOLDER = 'docs/screenshots';
 const GAP = 20;
 
-const PICTURES = [
-  { name: 'phone', width: 390, height: 844, routes: ['/', '/favourites', '/basket', '/checkout'] },
-  {
-    name: 'phone-browse',
-    width: 390,
-    height: 844,
-    routes: ['/catalogue', '/product/[id]', '/orders', '/saved-baskets/[id]'],
-  },
-  { name: 'tablet', width: 1180, height: 820, routes: ['/catalogue'] },
-  { name: 'tablet-orders', width: 1180, height: 820, routes: ['/orders'] },
-];
+const PHONE = { width: 390, height: 844 };
+const TABLET = { width: 1180, height: 820 };
 
-async function saveSideBySide(
-  browser: Browser,
-  screens: Buffer[],
-  { width, height }: ViewportSize,
-  path: string,
-) {
+interface View {
+  path: string;
+  /** A button to press first. */
+  press?: string;
+}
+
+const server = await startDemo({ port: 0 });
+const browser = await chromium.launch({ executablePath: chromiumPath() });
+
+async function photograph(viewport: ViewportSize, views: View[]) {
+  const context = await browser.newContext({ viewport, baseURL: server.url, serviceWorkers: 'block' });
+  await storeSession(context, server.url, await signIn(server.url, DEMO_EMAIL));
+  const page = await context.newPage();
+  const screens = [];
+  for (const { path, press } of views) {
+    await page.goto(path);
+    await settle(page);
+    if (press) {
+      await page.getByRole('button', { name: press, exact: true }).click();
+      await page.waitForFunction(() => [...document.images].every((image) => image.complete));
+      await settle(page);
+    }
+    screens.push(await page.screenshot());
+  }
+  await context.close();
+  return screens;
+}
+
+async function saveSideBySide(name: string, { width, height }: ViewportSize, screens: Buffer[]) {
+  const path = `${FOLDER}/${name}.jpg`;
   const page = await browser.newPage({
     viewport: { width: screens.length * (width + GAP) + GAP, height: height + 2 * GAP },
   });
@@ -38,31 +53,25 @@ async function saveSideBySide(
   );
   await page.screenshot({ path, quality: 85 });
   await page.close();
+  console.log(path);
 }
 
-const server = await startDemo({ port: 0 });
-const browser = await chromium.launch({ executablePath: chromiumPath() });
 try {
-  const { session, fill } = await prepareTour(server);
   mkdirSync(FOLDER, { recursive: true });
-  for (const { name, width, height, routes } of PICTURES) {
-    const context = await browser.newContext({
-      viewport: { width, height },
-      baseURL: server.url,
-      serviceWorkers: 'block',
-    });
-    await storeSession(context, server.url, session);
-    const page = await context.newPage();
-    const screens = [];
-    for (const route of routes) {
-      await page.goto(fill(route));
-      await settle(page);
-      screens.push(await page.screenshot());
-    }
-    await context.close();
-    await saveSideBySide(browser, screens, { width, height }, `${FOLDER}/${name}.jpg`);
-    console.log(`${FOLDER}/${name}.jpg`);
-  }
+  const beforeOrdering = await photograph(PHONE, [{ path: '/' }, { path: '/favourites' }]);
+  const { fill } = await prepareTour(server);
+  const ordering = await photograph(PHONE, [{ path: '/basket' }, { path: '/checkout' }]);
+  await saveSideBySide('phone', PHONE, [...beforeOrdering, ...ordering]);
+
+  const frozen = { path: '/catalogue', press: 'Frozen' };
+  const details = ['/product/[id]', '/orders', '/saved-baskets/[id]'].map((route) => ({ path: fill(route) }));
+  await saveSideBySide('phone-browse', PHONE, await photograph(PHONE, [frozen, ...details]));
+  await saveSideBySide(
+    'tablet',
+    TABLET,
+    await photograph(TABLET, [{ path: '/catalogue', press: 'Fruit and veg' }]),
+  );
+  await saveSideBySide('tablet-orders', TABLET, await photograph(TABLET, [{ path: '/orders' }]));
 } finally {
   await browser.close();
   await server.close();
