@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 
-/** Runs once the screen has shown the render in which `watched` changed, unless it has changed again. */
-export function useAfterPaint(run: () => void, watched: unknown) {
+/** Runs once the screen has shown the first render, and each in which `watched` changed, unless it has changed again. */
+export function useAfterPaint(run: () => void, watched?: unknown) {
   const runLatest = useEffectEvent(run);
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout> | undefined;

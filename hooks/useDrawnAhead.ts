@@ -1,12 +1,30 @@
 import { startTransition, useEffect, useState } from 'react';
+import { selectCatalogueStatus } from '@/store/catalogue';
+import { useAppSelector } from './useStore';
 
-/** True once needed, or else after a wait, in a render that gives way to taps. Then true for good. */
-export function useDrawnAhead(needed: boolean, waitMs: number): boolean {
+const PAUSE_MS = 200;
+
+let lastTurn = Promise.resolve();
+
+/**
+ * True once a screen is needed, and from then on. Screens not needed yet take turns to be drawn, once the
+ * range has loaded, in renders that give way to taps. That has each one ready before it is opened.
+ */
+export function useDrawnAhead(needed: boolean): boolean {
   const [drawn, setDrawn] = useState(needed);
   if (needed && !drawn) setDrawn(true);
+  const waiting = useAppSelector((state) => !drawn && selectCatalogueStatus(state) !== 'loading');
+
   useEffect(() => {
-    const timer = setTimeout(() => startTransition(() => setDrawn(true)), waitMs);
-    return () => clearTimeout(timer);
-  }, [waitMs]);
+    if (!waiting) return;
+    let endTurn: () => void;
+    const ended = new Promise<void>((resolve) => (endTurn = resolve));
+    lastTurn = lastTurn.then(() => {
+      setTimeout(() => startTransition(() => setDrawn(true)), PAUSE_MS);
+      return ended;
+    });
+    return () => endTurn();
+  }, [waiting]);
+
   return drawn;
 }

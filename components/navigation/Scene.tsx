@@ -6,14 +6,12 @@ import { useDrawnAhead } from '@/hooks/useDrawnAhead';
 import { Concealable } from './Concealable';
 
 interface Props {
-  /** How long a screen that has not been opened waits before it is drawn. */
-  drawAfterMs?: number;
   children: ReactNode;
 }
 
-export function Scene({ drawAfterMs = 0, children }: Props) {
+export function Scene({ children }: Props) {
   const focused = useIsFocused();
-  const drawn = useDrawnAhead(focused, drawAfterMs);
+  const drawn = useDrawnAhead(focused);
   return (
     <Concealable inView={focused} style={styles.scene}>
       {drawn && children}

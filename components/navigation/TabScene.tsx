@@ -6,7 +6,7 @@ import { TabFrameContext } from '@/components/ui/surroundings';
 import { sizes } from '@/constants/theme';
 import { useLayout } from '@/hooks/useLayout';
 import { Scene } from './Scene';
-import { DRAW_AHEAD_MS, tabNamed, TABS } from './tabs';
+import { tabNamed } from './tabs';
 
 interface Props {
   name: string;
@@ -26,7 +26,7 @@ export function TabScene({ name, children }: Props) {
   return (
     <TabFrameContext value={{ insets, width, floating: pane ? null : <FloatingBasket /> }}>
       <View style={[styles.scene, pane && { marginRight: sizes.pane + safeArea.right }]}>
-        <Scene drawAfterMs={DRAW_AHEAD_MS * (1 + TABS.indexOf(tabNamed(name)))}>{children}</Scene>
+        <Scene>{children}</Scene>
       </View>
     </TabFrameContext>
   );

@@ -9,7 +9,4 @@ export const TABS = [
   { name: 'more', icon: 'menu', area: 'more', basketPane: false },
 ] as const satisfies { name: string; icon: IconName; area: Area; basketPane: boolean }[];
 
-/** Unopened screens are drawn one by one, this far apart, so that each is ready before it is tapped. */
-export const DRAW_AHEAD_MS = 400;
-
 export const tabNamed = (routeName?: string) => TABS.find(({ name }) => name === routeName) ?? TABS[0];

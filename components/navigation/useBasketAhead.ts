@@ -1,7 +1,9 @@
 import { router, useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 import { useLayout } from '@/hooks/useLayout';
-import { DRAW_AHEAD_MS } from './tabs';
+
+/** Long enough for the tabs to have slid back into place. */
+const WAIT_MS = 400;
 
 /** Has the basket's page drawn while the tabs are in front, unless they show the basket already. */
 export function useBasketAhead() {
@@ -9,7 +11,7 @@ export function useBasketAhead() {
   useFocusEffect(
     useCallback(() => {
       if (wide) return;
-      const timer = setTimeout(() => router.prefetch('/basket'), DRAW_AHEAD_MS);
+      const timer = setTimeout(() => router.prefetch('/basket'), WAIT_MS);
       return () => clearTimeout(timer);
     }, [wide]),
   );

@@ -1,6 +1,7 @@
+import { startTransition, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { spacing } from '@/constants/theme';
-import { useDrawnAhead } from '@/hooks/useDrawnAhead';
+import { useAfterPaint } from '@/hooks/useAfterPaint';
 import { useLayout } from '@/hooks/useLayout';
 import { ProductTile, ROOMY_TILE_WIDTH } from './ProductTile';
 
@@ -8,13 +9,12 @@ interface Props {
   productIds: readonly string[];
 }
 
-/** Tiles that start out of sight are drawn this long after the others. */
-const REST_AFTER_MS = 150;
-
 /** A short row of tiles that scrolls sideways, out through the page's gutters. */
 export function ProductStrip({ productIds }: Props) {
   const { largeText, width: windowWidth } = useLayout();
-  const whole = useDrawnAhead(false, REST_AFTER_MS);
+  // Tiles that start out of sight are drawn after the others.
+  const [whole, setWhole] = useState(false);
+  useAfterPaint(() => startTransition(() => setWhole(true)));
   const width = ROOMY_TILE_WIDTH * (largeText ? 1.4 : 1);
   const shown = whole ? productIds : productIds.slice(0, Math.ceil(windowWidth / width));
   return (

@@ -27,7 +27,7 @@ interface Props {
 }
 
 const IN_BROWSER = Platform.OS === 'web';
-const ABOVE_KEYBOARD = 5;
+const ABOVE_KEYBOARD = 4;
 const addToBasket = (productId: string) => <BasketStepper productId={productId} />;
 
 /** A search field over its results, which are the customer's own products until they type. */

@@ -1,5 +1,6 @@
 // Plain elements. React Native for Web gives each of its own a dozen hooks and a paint layer, which
 // more than doubles the cost of a row. Their base classes are in public/index.html.
+'use no memo';
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { createElement, type KeyboardEvent, type MouseEvent } from 'react';
 import type { BoxProps, PictureProps, TargetProps, WordsProps } from './props';
