@@ -38,8 +38,6 @@ const SteadyRow = memo(Row) as typeof Row;
 
 /** Rows flow, so a browser lays them out in one pass. FlashList has it measure them several times over. */
 export function RowList<Item>({ ref, data, keyExtractor, rowHeight, ...props }: RowListProps<Item>) {
-  // The virtualizer is one object that changes in place.
-  'use no memo';
   const { onEndReached, onFirstInViewChange } = props;
   const { width, height } = useLayout();
   const scroller = useRef<HTMLDivElement>(null);
@@ -51,6 +49,7 @@ export function RowList<Item>({ ref, data, keyExtractor, rowHeight, ...props }: 
 
   // Place 0 is the header, which is always drawn so that it keeps its state.
   const estimateSize = (place: number) => (place === 0 ? 0 : rowHeight);
+  // eslint-disable-next-line react-hooks/incompatible-library -- The compiler leaves this component alone.
   const list = useVirtualizer({
     count: data.length + 1,
     getScrollElement: () => scroller.current,
