@@ -1,5 +1,5 @@
 import { useEffect, useRef } from 'react';
-import type { View, Platform, StyleSheet, type TextInput, type TextInputKeyPressEvent } from 'react-native';
+import { Platform, StyleSheet, type TextInput, type TextInputKeyPressEvent, type View } from 'react-native';
 import { describeOfferEnd } from '@/components/product/describeOfferEnd';
 import { ProductRow } from '@/components/product/ProductRow';
 import { Box } from '@/components/ui/elements';
