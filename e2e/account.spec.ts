@@ -118,7 +118,7 @@ test('the alerts switch is saved, and with it off a change of status raises noth
 
 test('signing out warns of an unsent change, and then wipes the device', async ({ page, customer }) => {
   await page.goto('/catalogue');
-  const add = page.getByTestId('product-tile').first().getByRole('button', { name: /^Add/ });
+  const add = button(page, /^Add .* to basket$/).first();
   await add.waitFor();
   await cutOff(page);
   await add.click();
