@@ -110,7 +110,7 @@ test('a reorder offers to add on top, and its skipped line stays listed until sw
   await expect.poll(() => basketOnServer(customer)).toEqual({ [fries.id]: 5 });
 
   await page.goto('/basket');
-  await expect(shown(page, 'Skipped: Buffalo ghee tub is out of stock')).toBeVisible();
+  await expect(shown(page, 'Skipped: Buffalo ghee tub is out of stock')).toBeInViewport({ ratio: 1 });
   await button(page, 'Swap').click();
   await page
     .getByRole('dialog')

@@ -107,6 +107,9 @@
         outline: 2px solid #2563eb;
         outline-offset: -2px;
       }
+      [tabindex='-1']:focus-visible {
+        outline: none;
+      }
       /* A white ring inside the blue one shows on coloured headers and buttons too. */
       button:focus-visible {
         box-shadow: inset 0 0 0 4px #fff;

@@ -27,8 +27,6 @@ interface Props {
   onSeeAlternatives: (line: SheetLine) => void;
 }
 
-const NO_BREAK = '\u00A0';
-
 export function OrderSheetRow({ sheet, line, query, now, walk, onRemove, onSeeAlternatives }: Props) {
   const { productId, orderable } = line;
   const dispatch = useAppDispatch();
@@ -77,7 +75,7 @@ export function OrderSheetRow({ sheet, line, query, now, walk, onRemove, onSeeAl
     <ProductRow
       productId={productId}
       highlight={query}
-      note={note.flatMap((part) => (part ? part.replaceAll(' ', NO_BREAK) : [])).join(`${NO_BREAK}· `)}
+      note={note.filter(Boolean).join('\u00A0· ')}
       trailing={
         name !== '' && (
           <Box style={styles.controls}>

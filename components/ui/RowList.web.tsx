@@ -48,7 +48,8 @@ export function RowList<Item>({ ref, data, keyExtractor, rowHeight, ...props }: 
   );
 
   // Place 0 is the header, which is always drawn so that it keeps its state.
-  const estimateSize = (place: number) => (place === 0 ? 0 : rowHeight);
+  // A header estimated at 0 would count as above the window, which would then be scrolled past it.
+  const estimateSize = (place: number) => (place === 0 ? 1 : rowHeight);
   // eslint-disable-next-line react-hooks/incompatible-library -- The compiler leaves this component alone.
   const list = useVirtualizer({
     count: data.length + 1,
