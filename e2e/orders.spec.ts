@@ -132,6 +132,7 @@ test('an order of 500 lines draws only those in view, and all of them are added'
   const order = await kitchen.pastOrder(lines);
   await page.goto(`/order/${order.id}`);
   await expect(page.getByRole('link', { name: /^Spice no. 0/ })).toBeVisible();
+  await expect(page.getByRole('list', { name: 'Progress' })).toBeInViewport({ ratio: 1 });
   expect(await page.getByRole('link', { name: /^Spice no/ }).count()).toBeLessThan(50);
   await page.getByRole('button', { name: 'Add all to basket' }).click();
   await expect.poll(() => basketOnServer(customer)).toEqual(quantitiesOf(lines));
