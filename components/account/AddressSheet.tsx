@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { FailureBanner } from '@/components/auth/FailureBanner';
@@ -11,6 +10,7 @@ import { t } from '@/constants/translations';
 import { addressInputSchema, type Address } from '@/domain/wire/account';
 import { useRequest } from '@/hooks/useRequest';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { randomUUID } from '@/services/device/ids';
 import { saveAddress, selectAddresses } from '@/store/account';
 import { selectCustomer } from '@/store/session';
 import { postcodeKeyboard } from './postcodeKeyboard';

@@ -1,9 +1,9 @@
-import { randomUUID } from 'expo-crypto';
 import { t } from '@/constants/translations';
 import { unavailableReason } from '@/domain/availability';
 import { planBatch, type BatchLine, type BatchMode } from '@/domain/basketBatch';
 import type { PriceBook } from '@/domain/basketQuote';
 import type { ProductQuantity } from '@/domain/wire/common';
+import { randomUUID } from '@/services/device/ids';
 import type { AppThunk, RootState } from '../types';
 import { selectPrice, selectProduct } from '../catalogue/selectors';
 import { selectBasketLine, selectBasketLines, selectBasketQuantity, selectPriceBook } from './selectors';

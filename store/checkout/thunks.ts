@@ -1,4 +1,3 @@
-import { randomUUID } from 'expo-crypto';
 import { t } from '@/constants/translations';
 import type { Quote } from '@/domain/basketQuote';
 import type { PayingCard } from '@/domain/checkout/cardChoice';
@@ -7,6 +6,7 @@ import type { NewOrder, Order } from '@/domain/wire/orders';
 import type { CardChoice } from '@/domain/wire/payments';
 import { failureOf } from '@/services/api/errors';
 import { postCancellation } from '@/services/api/orders';
+import { randomUUID } from '@/services/device/ids';
 import { showNotice } from '@/services/device/notices';
 import { ordersReceived } from '../orders/slice';
 import type { AppThunk } from '../types';

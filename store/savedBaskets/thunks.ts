@@ -1,8 +1,8 @@
-import { randomUUID } from 'expo-crypto';
 import { t } from '@/constants/translations';
 import { MAX_BASKET_LINES } from '@/domain/limits';
 import type { ProductQuantity } from '@/domain/wire/common';
 import type { SavedBasketChange } from '@/domain/wire/savedBaskets';
+import { randomUUID } from '@/services/device/ids';
 import { showNotice, type Notice } from '@/services/device/notices';
 import type { AppThunk } from '../types';
 import { applyBatch, nameOf, offerUndo, selectBasketLines } from '../basket';
