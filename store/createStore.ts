@@ -6,6 +6,7 @@ import { api } from './api';
 import { createCatalogueCache } from './catalogue/cache';
 import { clockCorrected, connectionChanged } from './connection/slice';
 import { parts } from './parts';
+import { KEY_PREFIX, partReread } from './persist';
 import { forgetCustomer } from './session';
 import { sessionExpired } from './session/slice';
 import { createScheduler } from './sync/scheduler';
@@ -78,12 +79,22 @@ export function createStore({ tokens, onWriteFailed, clock = Date.now, transport
   const restored = new Promise<void>((resolve) => (markRestored = resolve));
   const persistor = persistStore(store, null, () => markRestored());
 
+  /** Takes over what another window has stored under this key, or under any. */
+  async function reread(storageKey?: string) {
+    const wanted = Object.entries(parts).filter(([key]) => !storageKey || storageKey === KEY_PREFIX + key);
+    for (const [key, part] of wanted) {
+      const stored = await part.reread(key, storage);
+      if (stored) store.dispatch(partReread({ key, stored }));
+    }
+  }
+
   return {
     store,
     persistor,
     restored,
     services,
     setOffline,
+    reread,
     resume: scheduler.resume,
     pause: scheduler.pause,
   };

@@ -1,8 +1,13 @@
 import { createAction, type Reducer } from '@reduxjs/toolkit';
-import { persistReducer, type PersistConfig, type Storage } from 'redux-persist';
+import { getStoredState, persistReducer, type PersistConfig, type Storage } from 'redux-persist';
+
+export const KEY_PREFIX = 'larder.';
 
 /** Empties every part of the store that belongs to a customer, in memory and on the device. */
 export const customerForgotten = createAction('customerForgotten');
+
+/** Replaces one part with what another window has stored for it. */
+export const partReread = createAction<{ key: string; stored: object }>('partReread');
 
 interface PartOptions<State> {
   /** Kept on the device under its own key, so that one part's change never rewrites another. */
@@ -13,24 +18,35 @@ interface PartOptions<State> {
 
 export interface StorePart<State> {
   build: (key: string, storage: Storage, onWriteFailed: () => void) => Reducer<State>;
+  /** What the device holds for this part now, if it is a customer's. */
+  reread: (key: string, storage: Storage) => Promise<object | undefined>;
 }
 
 export function storePart<State>(
   reducer: Reducer<State>,
   { persist, shared }: PartOptions<State> = {},
 ): StorePart<State> {
-  const owned: Reducer<State> = (state, action) =>
-    reducer(customerForgotten.match(action) ? undefined : state, action);
-  const base = shared ? reducer : owned;
+  const configFor = (key: string, storage: Storage): PersistConfig<State> => ({
+    key,
+    keyPrefix: KEY_PREFIX,
+    storage,
+    version: 1,
+    // With a timeout, a slow read would start the part empty and then overwrite what was stored.
+    timeout: 0,
+    ...(persist === true ? {} : persist),
+  });
   return {
     build(key, storage, writeFailHandler) {
+      const owned: Reducer<State> = (state, action) =>
+        partReread.match(action) && action.payload.key === key
+          ? { ...reducer(undefined, action), ...action.payload.stored }
+          : reducer(customerForgotten.match(action) ? undefined : state, action);
+      const base = shared ? reducer : owned;
       if (!persist) return base;
-      // With a timeout, a slow read would start the part empty and then overwrite what was stored.
-      const config = { key, keyPrefix: 'larder.', storage, version: 1, timeout: 0, writeFailHandler };
-      return persistReducer(
-        { ...config, ...(persist === true ? {} : persist) },
-        base,
-      ) as unknown as Reducer<State>;
+      const config = { ...configFor(key, storage), writeFailHandler };
+      return persistReducer(config, base) as unknown as Reducer<State>;
     },
+    reread: async (key, storage) =>
+      persist && !shared ? getStoredState(configFor(key, storage)) : undefined,
   };
 }

@@ -39,7 +39,7 @@ const editRows = createTransform<BasketState['unsent'], EditRow[]>(
   { whitelist: ['unsent'] },
 );
 
-/** A launch with nothing to send takes a new device id, or two browser tabs would pass for one device. */
+/** A launch with nothing to send takes a new device id, or a restored backup would pass for its original. */
 async function renewDeviceId(stored: (PersistedState & Partial<BasketState>) | undefined) {
   return stored && Object.keys(stored.unsent ?? {}).length === 0 ? { ...stored, deviceId: '' } : stored;
 }

@@ -20,7 +20,9 @@ export const favouritesSyncer: Syncer = {
       showNotice({ tone: 'error', title: t('favourites.refused'), detail: failure.message });
       return { items: confirmed, refused: [] };
     });
-    dispatch(favouritesReceived({ items, answered: edits.length }));
+    // Another window's queue may have taken this one's place meanwhile.
+    const answered = getState().favourites.queue[0] === edits[0] ? edits.length : 0;
+    dispatch(favouritesReceived({ items, answered }));
 
     const overLimit = refused.filter(({ reason }) => reason === 'limit_reached').length;
     if (overLimit > 0) showFavouritesFull(overLimit);
