@@ -1,11 +1,5 @@
 import { letterBits, singularsOf, slipsAllowed, slipsBetween } from './spelling';
-
-interface Term {
-  word: string;
-  letters: number;
-  /** The index positions of the products whose names hold this word. */
-  slots: number[];
-}
+import { keySpan, TextColumn } from './TextColumn';
 
 interface WordMatch {
   slots: readonly number[];
@@ -21,20 +15,20 @@ const count = (matches: WordMatch[]) => matches.reduce((sum, { slots }) => sum +
 
 /** Every word in the range's names, and where each occurs. */
 export class Vocabulary {
-  private readonly terms = new Map<string, Term>();
-  private readonly byInitial = new Map<string, Term[]>();
+  /** The index positions of the products whose names hold each word. */
+  private readonly slotsByWord = new Map<string, number[]>();
+  private readonly words = new TextColumn();
+  private readonly letters: number[] = [];
 
   add(word: string, slot: number) {
-    const known = this.terms.get(word);
-    if (known) {
-      if (known.slots[known.slots.length - 1] !== slot) known.slots.push(slot);
+    const slots = this.slotsByWord.get(word);
+    if (slots) {
+      if (slots[slots.length - 1] !== slot) slots.push(slot);
       return;
     }
-    const term = { word, letters: letterBits(word), slots: [slot] };
-    this.terms.set(word, term);
-    const siblings = this.byInitial.get(word.charAt(0));
-    if (siblings) siblings.push(term);
-    else this.byInitial.set(word.charAt(0), [term]);
+    this.slotsByWord.set(word, [slot]);
+    this.words.push(word);
+    this.letters.push(letterBits(word));
   }
 
   /** The words that `typed` may stand for, cheapest first. */
@@ -42,8 +36,8 @@ export class Vocabulary {
     const begun = this.begunBy(typed);
     const found = count(begun);
     const singulars = singularsOf(typed).flatMap((singular) => {
-      const term = this.terms.get(singular);
-      return term ? [{ slots: term.slots, cost: 2 }] : [];
+      const slots = this.slotsByWord.get(singular);
+      return slots ? [{ slots, cost: 2 }] : [];
     });
     // Short words are one slip from too many others: "beer" should not bring beef.
     const doubtful = typed.length < 5 ? found + singulars.length === 0 : found < COMMON;
@@ -63,7 +57,7 @@ export class Vocabulary {
     if (typed.length < 6 || this.begunBy(typed).length > 0) return undefined;
     for (let at = typed.length - 3; at >= 3; at--) {
       const [first, second] = [typed.slice(0, at), typed.slice(at)];
-      if (this.terms.has(first) && this.begunBy(second).length > 0) return [first, second];
+      if (this.slotsByWord.has(first) && this.begunBy(second).length > 0) return [first, second];
     }
     return undefined;
   }
@@ -71,36 +65,39 @@ export class Vocabulary {
   private begunBy(typed: string): WordMatch[] {
     // Two letters are far more often the start of a word than all of one.
     const mayBeWhole = typed.length > 2 || /^\d/.test(typed);
-    const matches: WordMatch[] = [];
-    for (const { word, slots } of this.byInitial.get(typed.charAt(0)) ?? []) {
-      if (word.startsWith(typed)) matches.push({ slots, cost: mayBeWhole && word === typed ? 0 : 1 });
-    }
-    return matches;
+    return this.words.beginningWith(typed).map((at) => {
+      const word = this.words.texts[at] ?? '';
+      return { slots: this.slotsByWord.get(word) ?? [], cost: mayBeWhole && word === typed ? 0 : 1 };
+    });
   }
 
   private near(typed: string): WordMatch[] {
     const allowed = slipsAllowed(typed);
     if (allowed === 0) return [];
-    const letters = letterBits(typed);
+    const wanted = letterBits(typed);
+    const initial = keySpan(typed.charAt(0));
+    const latin = initial.from < initial.to;
+    const { letters, words } = this;
     const matches: WordMatch[] = [];
-    for (const [initial, terms] of this.byInitial) {
-      const sameInitial = initial === typed[0];
+    for (let at = 0; at < letters.length; at++) {
+      const key = words.keys[at] ?? 0;
+      const sameInitial =
+        key >= initial.from && key <= initial.to && (latin || words.texts[at]?.[0] === typed[0]);
       if (!sameInitial && typed.length < 5) continue;
       // People seldom get the first letter wrong, so that is the only slip such a word may hold.
       const limit = sameInitial ? allowed : 1;
-      for (const term of terms) {
-        let absent = letters & ~term.letters;
-        absent &= absent - 1;
-        if (limit > 1) absent &= absent - 1;
-        if (absent !== 0) continue;
-        const slips = slipsBetween(typed, term.word, limit);
-        if (!slips) continue;
-        const unfinished = term.word.length > typed.length + slips;
-        matches.push({
-          slots: term.slots,
-          cost: NEAR + 2 * slips + (unfinished ? 1 : 0) + (sameInitial ? 0 : 2),
-        });
-      }
+      let absent = wanted & ~(letters[at] ?? 0);
+      absent &= absent - 1;
+      if (limit > 1) absent &= absent - 1;
+      if (absent !== 0) continue;
+      const word = words.texts[at] ?? '';
+      const slips = slipsBetween(typed, word, limit);
+      if (!slips) continue;
+      const unfinished = word.length > typed.length + slips;
+      matches.push({
+        slots: this.slotsByWord.get(word) ?? [],
+        cost: NEAR + 2 * slips + (unfinished ? 1 : 0) + (sameInitial ? 0 : 2),
+      });
     }
     return matches;
   }
