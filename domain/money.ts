@@ -1,6 +1,8 @@
-/** "£1,299.00". Built from integers because `Intl.NumberFormat` is slow on Hermes. */
+/** "21,550". Not `Intl.NumberFormat`, which is slow on Hermes and slow to start in a browser. */
+export const formatCount = (count: number) => String(count).replace(/\B(?=(\d{3})+$)/g, ',');
+
+/** "£1,299.00". */
 export function formatPence(pence: number): string {
   const size = Math.abs(pence);
-  const pounds = String(Math.floor(size / 100)).replace(/\B(?=(\d{3})+$)/g, ',');
-  return `${pence < 0 ? '−' : ''}£${pounds}.${String(size % 100).padStart(2, '0')}`;
+  return `${pence < 0 ? '−' : ''}£${formatCount(Math.floor(size / 100))}.${String(size % 100).padStart(2, '0')}`;
 }

@@ -1,2 +1,4 @@
+import { formatCount } from '@/domain/money';
+
 /** The values for a plural message that shows its number as "21,550". */
-export const counted = (count: number) => ({ count, shown: count.toLocaleString('en-GB') });
+export const counted = (count: number) => ({ count, shown: formatCount(count) });

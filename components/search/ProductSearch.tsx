@@ -1,8 +1,9 @@
 import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
-import { Platform, StyleSheet, View, type TextInput } from 'react-native';
+import { Platform, StyleSheet, type TextInput } from 'react-native';
 import { BasketStepper } from '@/components/basket/BasketStepper';
 import { NothingFound } from '@/components/catalogue/NothingFound';
 import { PartialRangeBanner } from '@/components/catalogue/PartialRangeBanner';
+import { Box } from '@/components/ui/elements';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { RowList } from '@/components/ui/RowList';
 import type { RowListHandle } from '@/components/ui/rowListProps';
@@ -10,7 +11,6 @@ import { SearchField } from '@/components/ui/SearchField';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { sizes, spacing } from '@/constants/theme';
 import { t } from '@/constants/translations';
-import { skuStartsWith } from '@/domain/search';
 import { useFoundProducts } from '@/hooks/useFoundProducts';
 import { useAppSelector } from '@/hooks/useStore';
 import { useTopFirst } from '@/hooks/useTopFirst';
@@ -30,6 +30,15 @@ const IN_BROWSER = Platform.OS === 'web';
 const ABOVE_KEYBOARD = 4;
 const addToBasket = (productId: string) => <BasketStepper productId={productId} />;
 
+const asResults = (products: { id: string; sku: string }[], query: string) =>
+  products.map(({ id, sku }, at): Result => ({
+    id,
+    sku,
+    query,
+    first: at === 0,
+    last: at === products.length - 1,
+  }));
+
 /** A search field over its results, which are the customer's own products until they type. */
 export function ProductSearch({ initialQuery = '', renderTrailing = addToBasket }: Props) {
   const [typed, setTyped] = useState(initialQuery);
@@ -40,16 +49,12 @@ export function ProductSearch({ initialQuery = '', renderTrailing = addToBasket 
   const { products, query, showMore } = useFoundProducts(typed, NO_FILTERS, false);
   const ownIds = useAppSelector(selectOwnProductIds);
   const productOf = useAppSelector(selectProductLookup);
-  const matches = useMemo(() => {
-    const shown = query
-      ? products
-      : ownIds.flatMap((id) => productOf(id) ?? []).filter(({ active }) => active);
-    return shown.map(({ id, sku }, at): Result => {
-      const note = query && skuStartsWith(sku, query) ? t('catalogue.search.sku', { sku }) : undefined;
-      return { id, query, note, first: at === 0, last: at === shown.length - 1 };
-    });
-  }, [query, products, ownIds, productOf]);
-  const results = useTopFirst(matches, ABOVE_KEYBOARD);
+  const own = useMemo(() => {
+    const active = ownIds.flatMap((id) => productOf(id) ?? []).filter((product) => product.active);
+    return asResults(active, '');
+  }, [ownIds, productOf]);
+  const matches = useMemo(() => asResults(products, query), [products, query]);
+  const results = useTopFirst(query ? matches : own, ABOVE_KEYBOARD);
 
   // A browser's field moves its caret to the start in a mount effect, so it must take no typing before then.
   useEffect(() => {
@@ -62,7 +67,7 @@ export function ProductSearch({ initialQuery = '', renderTrailing = addToBasket 
   }, [typed]);
 
   return (
-    <View style={styles.search}>
+    <Box style={styles.search}>
       <SearchField
         ref={field}
         autoFocus={!IN_BROWSER}
@@ -92,15 +97,15 @@ export function ProductSearch({ initialQuery = '', renderTrailing = addToBasket 
       ) : query ? (
         <NothingFound query={query} />
       ) : (
-        <View>
+        <Box>
           <EmptyState
             icon="search-outline"
             title={t('catalogue.search.startTitle')}
             hint={t('catalogue.search.startHint')}
           />
-        </View>
+        </Box>
       )}
-    </View>
+    </Box>
   );
 }
 

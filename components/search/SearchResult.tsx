@@ -1,29 +1,32 @@
 import type { ReactNode } from 'react';
-import { View, type ViewProps } from 'react-native';
 import { ProductRow } from '@/components/product/ProductRow';
 import { CardRow } from '@/components/ui/CardRow';
+import { Box } from '@/components/ui/elements';
+import type { BoxProps } from '@/components/ui/elements/props';
+import { t } from '@/constants/translations';
+import { skuStartsWith } from '@/domain/search';
 
 export interface Result {
   id: string;
+  sku: string;
   query: string;
-  note?: string;
   first: boolean;
   last: boolean;
 }
 
 interface Props extends Result {
   renderTrailing: (productId: string) => ReactNode;
-  aroundTrailing: ViewProps;
+  aroundTrailing: BoxProps;
 }
 
-export function SearchResult({ id, query, note, first, last, renderTrailing, aroundTrailing }: Props) {
+export function SearchResult({ id, sku, query, first, last, renderTrailing, aroundTrailing }: Props) {
   return (
     <CardRow first={first} last={last}>
       <ProductRow
         productId={id}
         highlight={query}
-        note={note}
-        trailing={<View {...aroundTrailing}>{renderTrailing(id)}</View>}
+        note={query && skuStartsWith(sku, query) ? t('catalogue.search.sku', { sku }) : undefined}
+        trailing={<Box {...aroundTrailing}>{renderTrailing(id)}</Box>}
       />
     </CardRow>
   );

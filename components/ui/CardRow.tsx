@@ -10,7 +10,18 @@ interface Props extends BoxProps {
 
 /** One slice of a card, for a recycled list whose rows have no common parent. */
 export function CardRow({ first, last, style, ...view }: Props) {
-  return <Box {...view} style={[styles.row, first && styles.first, last && styles.last, style]} />;
+  return (
+    <Box
+      {...view}
+      style={[
+        styles.row,
+        first && styles.first,
+        last && styles.last,
+        (first || last) && styles.rounded,
+        style,
+      ]}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
@@ -19,8 +30,8 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     borderWidth: 1,
     borderTopWidth: 0,
-    overflow: 'hidden',
   },
+  rounded: { overflow: 'hidden' },
   first: { borderTopWidth: 1, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
   last: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
 });

@@ -15,7 +15,7 @@ export function Highlighted({ text, query }: Props) {
   return (
     <>
       {ranges.map(([start, end], index) => (
-        <Fragment key={start}>
+        <Fragment key={index}>
           {text.slice(ranges[index - 1]?.[1] ?? 0, start)}
           <Words style={styles.match}>{text.slice(start, end)}</Words>
         </Fragment>

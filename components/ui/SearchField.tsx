@@ -1,14 +1,8 @@
 import type { Ref } from 'react';
-import {
-  StyleSheet,
-  TextInput,
-  View,
-  type StyleProp,
-  type TextInputProps,
-  type ViewStyle,
-} from 'react-native';
+import { StyleSheet, TextInput, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
 import { colors, radius, sizes, spacing, typography } from '@/constants/theme';
 import { t } from '@/constants/translations';
+import { Box } from './elements';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 
@@ -23,7 +17,7 @@ interface Props extends Omit<TextInputProps, 'style'> {
 
 export function SearchField({ style, ...input }: Props) {
   return (
-    <View style={[styles.field, style]}>
+    <Box style={[styles.field, style]}>
       <TextInput
         role="searchbox"
         aria-label={input.placeholder}
@@ -36,9 +30,9 @@ export function SearchField({ style, ...input }: Props) {
         {...input}
         style={[styles.input, input.value !== '' && styles.clearable]}
       />
-      <View style={styles.magnifier}>
+      <Box style={styles.magnifier}>
         <Icon name="search" color={colors.textSecondary} />
-      </View>
+      </Box>
       {input.value !== '' && (
         <IconButton
           icon="close-circle"
@@ -48,12 +42,12 @@ export function SearchField({ style, ...input }: Props) {
           style={styles.clear}
         />
       )}
-    </View>
+    </Box>
   );
 }
 
 const styles = StyleSheet.create({
-  field: { justifyContent: 'center' },
+  field: { position: 'relative', justifyContent: 'center' },
   input: {
     ...typography.body,
     lineHeight: undefined,

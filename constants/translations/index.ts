@@ -53,7 +53,8 @@ const templateOf = weakMapMemoize((key: string, count?: number) =>
  * once: i18next's look-up costs as much as drawing the words.
  */
 export const t = ((key: string, values?: { count?: number } & Record<string, unknown>) => {
-  const template = templateOf(key, values?.count);
+  // In English, every count from 2 up takes the same phrase.
+  const template = templateOf(key, values?.count && Math.min(values.count, 2));
   if (typeof template !== 'string' || !values) return template;
   return template.replace(/\{\{(\w+)\}\}/g, (_, name: string) => String(values[name] ?? ''));
 }) as TFunction;

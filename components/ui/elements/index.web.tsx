@@ -62,6 +62,7 @@ export function Picture({ url, onError, style }: PictureProps) {
       key={url}
       alt=""
       src={url}
+      loading="lazy"
       decoding="async"
       draggable={false}
       onError={onError}

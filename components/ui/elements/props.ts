@@ -4,7 +4,7 @@ import type { ImageStyle, PressableProps, StyleProp, TextProps, View, ViewProps 
 type Aria = Extract<keyof ViewProps, 'role' | `aria-${string}`>;
 
 /** A `View` that cannot be measured. To hold absolute children it must say `position: 'relative'`. */
-export type BoxProps = Pick<ViewProps, Aria | 'style' | 'children' | 'testID' | 'accessible'>;
+export type BoxProps = Pick<ViewProps, Aria | 'style' | 'children' | 'testID' | 'accessible' | 'onTouchEnd'>;
 
 export interface WordsProps extends Pick<
   TextProps,
