@@ -193,7 +193,7 @@ test('a first download that fails says so, and works on trying again', async ({ 
   await page.goto('/catalogue');
   await expect(page.getByText(/Could not load the catalogue|Part of the range/)).toBeVisible();
   await page.unroute('**/products/changes*');
-  await expect(page.getByText(/^\d{3,} products$/)).toBeVisible();
+  await expect(page.getByText(/^\d{3,} products · excl\. VAT$/)).toBeVisible();
 });
 
 test('two each of three new products take three letters and two taps apiece', async ({ page, customer }) => {

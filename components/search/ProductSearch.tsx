@@ -78,11 +78,12 @@ export function ProductSearch({ initialQuery = '', renderTrailing = addToBasket 
       />
       {results.length > 0 ? (
         <>
-          {query ? (
-            <PartialRangeBanner />
-          ) : (
-            <SectionTitle caption title={t('catalogue.search.own')} style={styles.own} />
-          )}
+          {query !== '' && <PartialRangeBanner />}
+          <SectionTitle
+            caption
+            title={t(query ? 'catalogue.search.matches' : 'catalogue.search.own')}
+            style={styles.caption}
+          />
           <RowList
             rowHeight={sizes.row}
             ref={list}
@@ -112,6 +113,6 @@ export function ProductSearch({ initialQuery = '', renderTrailing = addToBasket 
 const styles = StyleSheet.create({
   search: { flex: 1 },
   field: { marginHorizontal: spacing.lg, marginVertical: spacing.md },
-  own: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
+  caption: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
   content: { paddingHorizontal: spacing.lg, paddingBottom: sizes.floatingClearance },
 });

@@ -75,12 +75,12 @@ test('alternatives can be ordered and are of the same kind, and one is taken onl
 
 test('the catalogue counts what a category and a query leave', async () => {
   await renderScreen(<CatalogueScreen />, { actions: stocked });
-  expect(screen.getByText('6 products')).toBeOnTheScreen();
+  expect(screen.getByText('6 products · excl. VAT')).toBeOnTheScreen();
   fireEvent.press(screen.getByRole('button', { name: 'Dry goods' }));
-  expect(screen.getByText('1 product')).toBeOnTheScreen();
+  expect(screen.getByText('1 product · excl. VAT')).toBeOnTheScreen();
   type('mozz');
   fireEvent.press(screen.getByRole('button', { name: 'Clear filters' }));
-  expect(screen.getByText('2 products')).toBeOnTheScreen();
+  expect(screen.getByText('2 products · excl. VAT')).toBeOnTheScreen();
 });
 
 test.each([

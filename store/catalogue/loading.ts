@@ -1,6 +1,8 @@
+import { highlightRanges } from '@/domain/search';
 import type { PublishedRow } from '@/domain/wire/catalogue';
 import type { AppThunk } from '../types';
 import type { CatalogueCache } from './cache';
+import { findProducts } from './finding';
 import { indexSlice } from './searchIndex';
 import { selectShelves } from './selectors';
 import { detailsReceived, feedAdvanced, productsReceived } from './slice';
@@ -38,4 +40,16 @@ export const loadStoredRange = oncePerStore(async (dispatch, _getState, { catalo
   });
   if (intact) dispatch(feedAdvanced(progress));
   return intact ? undefined : progress.cursor;
+});
+
+/** A word's start, a slip, two words and a SKU. */
+const PRACTICE_QUERIES = ['ch', 'tomatos', 'olive oi', '10'];
+
+/** The first searches also pay for compiling their code, so they are made while nobody is waiting. */
+export const practiseSearching = oncePerStore(async (_dispatch, getState) => {
+  for (const query of PRACTICE_QUERIES) {
+    await nextTask();
+    const { products } = findProducts(selectShelves(getState()), { query, ownIds: [], limit: 10 });
+    for (const { name } of products) highlightRanges(name, query);
+  }
 });

@@ -1,7 +1,7 @@
 import { customerForgotten } from '../persist';
 import type { Syncer } from '../types';
 import { followFeed, readOffers } from './feed';
-import { loadStoredRange } from './loading';
+import { loadStoredRange, practiseSearching } from './loading';
 import { fetchOwnProducts, storeOwnProducts } from './ownProducts';
 import { reprice } from './priceClock';
 import { refreshEnded } from './slice';
@@ -22,6 +22,7 @@ export const catalogueSyncer: Syncer = {
       dispatch(refreshEnded({ failed: true }));
       throw error;
     } finally {
+      void dispatch(practiseSearching);
       await dispatch(storeOwnProducts);
     }
   },

@@ -1,7 +1,7 @@
 export const catalogue = {
   title: 'Catalogue',
-  count_one: '{{shown}} product',
-  count_other: '{{shown}} products',
+  count_one: '{{shown}} product · excl. VAT',
+  count_other: '{{shown}} products · excl. VAT',
   searchPlaceholder: 'Search products or SKU',
   all: 'All',
   loading: 'Loading the catalogue…',
@@ -28,6 +28,7 @@ export const catalogue = {
   search: {
     title: 'Search',
     sku: 'SKU {{sku}}',
+    matches: 'Best matches',
     own: 'Your products',
     startTitle: 'What do you need?',
     startHint: 'Type two letters of a name or a SKU.',
