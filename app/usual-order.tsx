@@ -1,1 +1,10 @@
-export { UsualOrderScreen as default } from '@/components/usualOrder/UsualOrderScreen';
+import { BesideBasket } from '@/components/basket/BesideBasket';
+import { UsualOrderScreen } from '@/components/usualOrder/UsualOrderScreen';
+
+export default function UsualOrderRoute() {
+  return (
+    <BesideBasket withoutFloating>
+      <UsualOrderScreen />
+    </BesideBasket>
+  );
+}

@@ -8,6 +8,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { spacing } from '@/constants/theme';
 import { t } from '@/constants/translations';
 import type { Totals } from '@/domain/pricing';
+import { useLayout } from '@/hooks/useLayout';
 import { QuotedLines } from './QuotedLines';
 
 interface Props {
@@ -17,8 +18,10 @@ interface Props {
 
 const PICTURE = 44;
 const MOST_PICTURES = 10;
+const LINE_HEIGHT = 60;
 
 export function SummaryCard({ lines, totals }: Props) {
+  const { textScale } = useLayout();
   const [listed, setListed] = useState(false);
   const count = t('common.lines', { count: lines.length });
   return (
@@ -37,7 +40,7 @@ export function SummaryCard({ lines, totals }: Props) {
       </View>
       <TotalsTable totals={totals} />
       <Sheet
-        fill
+        fill={(lines.length + 1) * LINE_HEIGHT * textScale}
         open={listed}
         title={t('checkout.review.summary')}
         subtitle={count}

@@ -1,5 +1,6 @@
 import { useEffect, useRef } from 'react';
 import { Platform, StyleSheet, type TextInput, type TextInputKeyPressEvent, type View } from 'react-native';
+import { unbroken } from '@/components/orders/describe';
 import { describeOfferEnd } from '@/components/product/describeOfferEnd';
 import { ProductRow } from '@/components/product/ProductRow';
 import { Box } from '@/components/ui/elements';
@@ -27,6 +28,8 @@ interface Props {
   onSeeAlternatives: (line: SheetLine) => void;
 }
 
+const DOT = '\u00A0· ';
+
 export function OrderSheetRow({ sheet, line, query, now, walk, onRemove, onSeeAlternatives }: Props) {
   const { productId, orderable } = line;
   const dispatch = useAppDispatch();
@@ -45,9 +48,12 @@ export function OrderSheetRow({ sheet, line, query, now, walk, onRemove, onSeeAl
   );
 
   const history = lastQty && t('favourites.sheet.lastTime', { qty: lastQty });
-  const note = [
+  const quantities = [
     qty === 0 ? t('favourites.sheet.skipped') : history,
-    inBasket && t('favourites.sheet.inBasket', { qty: inBasket }),
+    inBasket && unbroken(t('favourites.sheet.inBasket', { qty: inBasket })),
+  ];
+  const note = [
+    quantities.filter(Boolean).join(DOT),
     orderable && offerEndsAt && describeOfferEnd(offerEndsAt, now),
   ];
   const onKeyPress = (event: TextInputKeyPressEvent) => walk.onKeyPress(productId, event);
@@ -75,7 +81,7 @@ export function OrderSheetRow({ sheet, line, query, now, walk, onRemove, onSeeAl
     <ProductRow
       productId={productId}
       highlight={query}
-      note={note.filter(Boolean).join('\u00A0· ')}
+      note={note.filter(Boolean).join(tablet ? DOT : '\n')}
       trailing={
         name !== '' && (
           <Box style={styles.controls}>

@@ -16,7 +16,7 @@ export function WideFrame({ tabName }: Props) {
   const inView = useIsFocused();
   const { area, basketPane } = tabNamed(tabName);
   // These pages show the basket themselves, and a tap there should not redraw a second, hidden one.
-  const shownInFront = ['/basket', '/promotions', '/search'].includes(usePathname());
+  const shownInFront = /^\/(basket|promotions|search|usual-order|order\/.+)$/.test(usePathname());
   return (
     <>
       {basketPane && !shownInFront && (

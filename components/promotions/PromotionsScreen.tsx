@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { BasketStepper } from '@/components/basket/BasketStepper';
-import { BesideBasket } from '@/components/catalogue/BesideBasket';
+import { BesideBasket } from '@/components/basket/BesideBasket';
 import { SectionedList } from '@/components/favourites/SectionedList';
 import { sectionItems } from '@/components/favourites/sectionItems';
 import { RangeStatus } from '@/components/home/RangeStatus';

@@ -7,6 +7,7 @@ import { ProductSearch } from '@/components/search/ProductSearch';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
+import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Sheet } from '@/components/ui/Sheet';
 import { SplitView } from '@/components/ui/SplitView';
 import { spacing } from '@/constants/theme';
@@ -76,7 +77,12 @@ export function SavedBasketScreen({ id }: Props) {
     >
       <SplitView
         kind="summary"
-        aside={<ScrollView contentContainerStyle={styles.aside}>{closing}</ScrollView>}
+        aside={
+          <ScrollView contentContainerStyle={styles.aside}>
+            <SectionTitle title={t('basket.summary')} />
+            {closing}
+          </ScrollView>
+        }
       >
         <SavedLines basketId={id} header={<SavedBasketTools basket={basket} onDeleted={leave} />} />
       </SplitView>

@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { BesideBasket } from '@/components/catalogue/BesideBasket';
+import { BesideBasket } from '@/components/basket/BesideBasket';
 import { Screen } from '@/components/ui/Screen';
 import { t } from '@/constants/translations';
 import { ProductSearch } from './ProductSearch';

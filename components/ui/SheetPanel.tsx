@@ -8,8 +8,8 @@ import { SCROLLER_TAB_INDEX } from './keyboardScrolling';
 import { SheetHeader, SheetHeadingContext, type SheetHeading } from './SheetHeader';
 
 export interface SheetPanelProps extends SheetHeading {
-  /** Takes the full height and leaves the children bare, for a list that scrolls itself. */
-  fill?: boolean;
+  /** Takes the full height, or at most the one given, and leaves the children bare, for a list that scrolls itself. */
+  fill?: true | number;
   /** Pinned under the content. */
   footer?: ReactNode;
   children?: ReactNode;
@@ -24,6 +24,7 @@ export function SheetPanel({ title, subtitle, onClose, fill, footer, children }:
   const [room, setRoom] = useState(height);
   const [headerHeight, setHeaderHeight] = useState(64);
   const tallest = room - insets.top - headerHeight - (short ? spacing.sm : sizes.target);
+  const filled = fill === true ? tallest : fill && Math.min(fill, tallest);
 
   function closeAfterDrag() {
     onClose();
@@ -50,7 +51,7 @@ export function SheetPanel({ title, subtitle, onClose, fill, footer, children }:
           onClose={closeAfterDrag}
         >
           <BottomSheetView
-            style={[fill ? { height: tallest } : { maxHeight: tallest }, { paddingBottom: insets.bottom }]}
+            style={[filled ? { height: filled } : { maxHeight: tallest }, { paddingBottom: insets.bottom }]}
           >
             {fill ? (
               <View style={styles.fill}>{children}</View>

@@ -1,7 +1,7 @@
 export const favourites = {
   title: 'Favourites',
-  products_one: '{{count}} product',
-  products_other: '{{count}} products',
+  products_one: '{{count}} product · excl. VAT',
+  products_other: '{{count}} products · excl. VAT',
   search: 'Search favourites',
   loading: 'Loading your favourites…',
   failed: { title: 'Could not load your favourites', hint: 'Check your connection, then try again.' },
