@@ -29,7 +29,7 @@ test('edits made offline in two tabs survive closing both', async ({ page, conte
 
 test('the tab left open sends what a closed one could not', async ({ page, context, kitchen, customer }) => {
   const { tabs, wanted } = await twoTabsOffline({ page, context, kitchen });
-  await tabs[1].close({ runBeforeUnload: true });
+  await Promise.all([tabs[1].waitForEvent('close'), tabs[1].close({ runBeforeUnload: true })]);
 
   await context.setOffline(false);
   await expect.poll(() => basketOnServer(customer)).toEqual(wanted);

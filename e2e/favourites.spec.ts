@@ -83,7 +83,7 @@ test('rows are grouped by storage, say what matters, and can be searched', async
     .toEqual(['FROZEN', 'Trial peas', 'CHILLED', 'Trial cheddar', 'Trial cream', 'AMBIENT', 'Trial onions']);
   await addAll(page).click();
   await expect(row(page, 'Trial cheddar')).toHaveText(
-    /Case of 6 · £10\.00.*Low stock.*Last time 3\s· 4 in basket/,
+    /Case of 6 · £10\.00.*Low stock.*Last time 3\s· 4\sin\sbasket/,
   );
 
   await page.getByRole('searchbox', { name: 'Search favourites' }).fill('chedder');
