@@ -29,11 +29,15 @@ async function photograph(viewport: ViewportSize, views: View[]) {
   for (const { path, press } of views) {
     await page.goto(path);
     await settle(page);
-    if (press) {
-      await page.getByRole('button', { name: press, exact: true }).click();
-      await page.waitForFunction(() => [...document.images].every((image) => image.complete));
-      await settle(page);
-    }
+    if (press) await page.getByRole('button', { name: press, exact: true }).click();
+    // Pictures out of sight are not fetched.
+    await page.waitForFunction(() =>
+      [...document.images].every(
+        (image) =>
+          image.complete || !image.checkVisibility() || image.x > innerWidth || image.y > innerHeight,
+      ),
+    );
+    await settle(page);
     screens.push(await page.screenshot());
   }
   await context.close();
