@@ -133,6 +133,7 @@ for (const reducedMotion of ['no-preference', 'reduce']) {
     const banner = carousel.getByRole('link');
     await expect(carousel).toContainText('1 of 6');
     await swipe(page, banner, -250);
+    await expect(banner).toBeInViewport({ ratio: 0.99 });
     await expect(carousel).toContainText('2 of 6');
     await carousel.getByRole('button', { name: 'Next promotion' }).click();
     await expect(carousel).toContainText('3 of 6');

@@ -54,6 +54,9 @@ export function PromotionCarousel({ promotions, tall, style }: Props) {
           keyExtractor={({ id }) => id}
           renderWindowSize={3}
           animation={SLIDE}
+          // In "page" mode, a drag that has come to rest springs back however far it went.
+          snapMode="nearest"
+          snapMomentum={0.1}
           style={{ height }}
           onConfigurePanGesture={leaveScrollingToThePage}
           onScrollStart={() => {
