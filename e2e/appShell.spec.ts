@@ -29,11 +29,12 @@ test('the app launches offline, and runs a new release on the launch after it ar
     writeFileSync(index, readFileSync(index, 'utf8').replace('<body>', '<body data-release="second">'));
     await writeServiceWorker(webDir);
     await expect(async () => {
-      await page.reload();
+      // Chromium can keep the old worker for minutes through reloads, but not once the app is closed.
+      await page.goto('about:blank');
+      await page.goto(`${server.url}/favourites`, { waitUntil: 'networkidle' });
       expect(await page.locator('body').getAttribute('data-release')).toBe('second');
     }).toPass();
     await expect(favourite).toBeVisible();
-    await page.waitForLoadState('networkidle');
   } finally {
     await server.close();
   }
