@@ -68,7 +68,12 @@ export function OrderDetail({ orderId, beside = false }: Props) {
   );
 
   const addAll = order && (
-    <Button icon="cart" title={t('orders.detail.addAll')} onPress={() => reorder(order.lines)} />
+    <Button
+      icon="cart"
+      title={t('orders.detail.addAll')}
+      onPress={() => reorder(order.lines)}
+      style={styles.addAll}
+    />
   );
 
   if (beside) {
@@ -99,6 +104,7 @@ const styles = StyleSheet.create({
   list: { padding: spacing.lg, paddingTop: spacing.md },
   top: { gap: spacing.md },
   totals: { marginTop: spacing.md },
+  addAll: { paddingHorizontal: spacing.xl },
   bar: {
     alignItems: 'flex-start',
     paddingHorizontal: spacing.lg,
