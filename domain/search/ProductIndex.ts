@@ -1,4 +1,5 @@
-import { keySpan, TextColumn } from './TextColumn';
+import { Shortlist } from './Shortlist';
+import { keySpan, openingOf, TextColumn } from './TextColumn';
 import { NEAR, Vocabulary } from './Vocabulary';
 import { bareSku, isSearchable, queryWords, wordsOf } from './words';
 
@@ -22,24 +23,12 @@ interface Found<Product> {
   query: string;
 }
 
-/** The slots of products that rank alike, under a rank for which lower is better. */
-type Groups = Map<number, number[]>;
-
 const WHOLE_SKU = -1;
 const START_OF_SKU = NEAR - 1;
-const COST_CEILING = 255;
 const LENGTH_CEILING = 255;
 /** Leaves room below it for every combination of cost, leading word and length. */
 const TIER = 2 ** 20;
 const LETTER_A = keySpan('a');
-/** About as many keys as share their first two letters. */
-const LIST_GROUP = (LETTER_A.to - LETTER_A.from) / 38;
-
-function group(groups: Groups, rank: number, slot: number) {
-  const peers = groups.get(rank);
-  if (peers) peers.push(slot);
-  else groups.set(rank, [slot]);
-}
 
 /** Search and listing for the server and the app alike. Products are put in one by one, in any order. */
 export class ProductIndex<Product extends Searchable> {
@@ -78,42 +67,32 @@ export class ProductIndex<Product extends Searchable> {
 
   /** Active products by name, with those that start with a number after Z. */
   list({ limit, accept }: Selection<Product>): Found<Product> {
-    const groups: Groups = new Map();
-    const { keys } = this.names;
-    for (let slot = 0; slot < keys.length; slot++) {
-      const key = keys[slot] ?? 0;
-      if (this.shows(slot, accept)) group(groups, key < LETTER_A.from ? TIER : (key / LIST_GROUP) | 0, slot);
-    }
-    return { ...this.takeBest(groups, limit), query: '' };
+    const shortlist = new Shortlist(limit);
+    let total = 0;
+    this.names.keys.forEach((key, slot) => {
+      if (!this.listed[slot] || accept?.(this.products[slot] as Product) === false) return;
+      total++;
+      const rank = openingOf(key) + (key < LETTER_A.from ? TIER : 0);
+      if (rank <= shortlist.cutoff) shortlist.add(rank, slot);
+    });
+    return { products: this.productsOn(shortlist), total, query: '' };
   }
 
   /** The customer's own products first, then starts of a word or of the SKU, then near spellings. */
   search(query: string, ownIds: readonly string[], selection: Selection<Product>): Found<Product> {
     if (isSearchable(query)) {
       for (const words of this.readings(queryWords(query))) {
-        const found = this.takeBest(this.rank(words, ownIds, selection), selection.limit);
+        const found = this.rank(words, ownIds, selection);
         if (found.total > 0) return { ...found, query: words.join(' ') };
       }
     }
     return { products: [], total: 0, query };
   }
 
-  private shows(slot: number, accept: Selection<Product>['accept']) {
-    return this.listed[slot] && (!accept || accept(this.products[slot] as Product));
-  }
-
-  /** Sorts only the groups that reach the page, which is what keeps a two-letter query quick. */
-  private takeBest(groups: Groups, limit: number) {
-    let best: number[] = [];
-    let total = 0;
-    for (const rank of Int32Array.from(groups.keys()).sort()) {
-      const slots = groups.get(rank) ?? [];
-      total += slots.length;
-      if (best.length >= limit) continue;
-      slots.sort((a, b) => this.names.compare(a, b) || this.skus.compare(a, b));
-      best = best.concat(slots.slice(0, limit - best.length));
-    }
-    return { products: best.map((slot) => this.products[slot] as Product), total };
+  private productsOn(shortlist: Shortlist) {
+    return shortlist
+      .take((a, b) => this.names.compare(a, b) || this.skus.compare(a, b))
+      .map((slot) => this.products[slot] as Product);
   }
 
   /** Run-together words split, then the words as typed, then joined, then without a pack size. */
@@ -130,54 +109,65 @@ export class ProductIndex<Product extends Searchable> {
     if (named.length > 0 && named.length < words.length) yield named;
   }
 
-  private rank(words: string[], ownIds: readonly string[], { accept }: Selection<Product>): Groups {
+  // The loops from here on run over thousands of matches, and are plain because phones interpret them.
+  private rank(words: string[], ownIds: readonly string[], { limit, accept }: Selection<Product>) {
+    const { products, listed, nameLengths } = this;
+    const [names, skus] = [this.names.keys, this.skus.keys];
     const { slots, costs } = this.matchAll(words);
-    const own = new Uint8Array(this.products.length);
+    const own = new Uint8Array(products.length);
     for (const id of ownIds) own[this.slotsById.get(id) ?? -1] = 1;
-    const sku = keySpan(words.join(''));
-    const opening = keySpan(words[0]?.slice(0, 3) ?? '');
-    const groups: Groups = new Map();
-    slots.forEach((slot) => {
-      if (!this.shows(slot, accept)) return;
+    const { from: firstSku, to: lastSku } = keySpan(words.join(''));
+    const { from: firstName, to: lastName } = keySpan(words[0]?.slice(0, 3) ?? '');
+    const shortlist = new Shortlist(limit);
+    let total = 0;
+    for (let at = 0; at < slots.length; at++) {
+      const slot = slots[at] ?? 0;
+      if (!listed[slot] || accept?.(products[slot] as Product) === false) continue;
+      total++;
       const cost = costs[slot] ?? 0;
       const tier = (cost >= NEAR ? 2 : 0) + (own[slot] ? 0 : 1);
-      const name = this.names.keys[slot] ?? 0;
-      const opens = name >= opening.from && name <= opening.to;
-      const likeness = (Math.min(cost, COST_CEILING) + 1) * 2 + (opens ? 0 : 1);
+      const name = names[slot] ?? 0;
+      const opens = name >= firstName && name <= lastName;
+      const likeness = (cost + 1) * 2 + (opens ? 0 : 1);
       // Shorter names are closer matches. Products found by SKU run in the order of its next character.
       const place =
         cost === START_OF_SKU
-          ? (LENGTH_CEILING * ((this.skus.keys[slot] ?? 0) - sku.from)) / (sku.to - sku.from + 1)
-          : (this.nameLengths[slot] ?? 0);
-      group(groups, tier * TIER + likeness * (LENGTH_CEILING + 1) + (place | 0), slot);
-    });
-    return groups;
+          ? (LENGTH_CEILING * ((skus[slot] ?? 0) - firstSku)) / (lastSku - firstSku + 1)
+          : (nameLengths[slot] ?? 0);
+      const rank = tier * TIER + likeness * (LENGTH_CEILING + 1) + (place | 0);
+      if (rank <= shortlist.cutoff) shortlist.add(rank, slot);
+    }
+    return { products: this.productsOn(shortlist), total };
   }
 
-  /** The slots whose names match every word, or whose SKUs start with them all, and what each costs. */
+  /** The slots whose SKUs start with all the words, or whose names match every one, and what each costs. */
   private matchAll(words: string[]) {
-    const wordsMatched = new Uint8Array(this.products.length);
+    const typedSku = words.join('');
+    const slots = this.skus.beginningWith(typedSku);
     const costs = new Int16Array(this.products.length);
-    const slots: number[] = [];
+    const { keys, texts } = this.skus;
+    const wholeKey = keySpan(typedSku).from;
+    for (let at = 0; at < slots.length; at++) {
+      const slot = slots[at] ?? 0;
+      costs[slot] = keys[slot] === wholeKey && texts[slot] === typedSku ? WHOLE_SKU : START_OF_SKU;
+    }
+
+    const wordsMatched = new Uint8Array(this.products.length);
+    const costsSoFar = new Int16Array(this.products.length);
     words.forEach((word, position) => {
       const last = position === words.length - 1;
-      for (const match of this.vocabulary.match(word)) {
-        for (const slot of match.slots) {
+      for (const { slots: holders, cost } of this.vocabulary.match(word)) {
+        for (let at = 0; at < holders.length; at++) {
+          const slot = holders[at] ?? 0;
           if (wordsMatched[slot] !== position) continue;
           wordsMatched[slot] = position + 1;
-          costs[slot] = (costs[slot] ?? 0) + match.cost;
-          if (last) slots.push(slot);
+          const byName = (costsSoFar[slot] = (costsSoFar[slot] ?? 0) + cost);
+          if (!last) continue;
+          const bySku = costs[slot];
+          if (!bySku) slots.push(slot);
+          if (!bySku || byName < bySku) costs[slot] = byName;
         }
       }
-    });
-    const typedSku = words.join('');
-    const wholeKey = keySpan(typedSku).from;
-    this.skus.beginningWith(typedSku).forEach((slot) => {
-      const byName = wordsMatched[slot] === words.length;
-      if (!byName) slots.push(slot);
-      const whole = this.skus.keys[slot] === wholeKey && this.skus.texts[slot] === typedSku;
-      const cost = whole ? WHOLE_SKU : START_OF_SKU;
-      costs[slot] = byName ? Math.min(cost, costs[slot] ?? 0) : cost;
     });
     return { slots, costs };
   }

@@ -1,8 +1,11 @@
+import { addToGroup } from './Shortlist';
+
 // The end of the text, a space, ten digits, 26 letters and anything else. Ten of these fit a double exactly.
 const SYMBOLS = 39;
 const OTHER = SYMBOLS - 1;
 const PACKED = 10;
 const FIRST_PLACE = SYMBOLS ** (PACKED - 1);
+const SECOND_PLACE = FIRST_PLACE / SYMBOLS;
 const WHOLLY_PACKED = /^[a-z\d]{0,10}$/;
 
 /** The start of a folded text, as a number that sorts as the text does. */
@@ -19,25 +22,31 @@ function pack(text: string): number {
 /** The first and last keys of the texts that begin with this. */
 export const keySpan = (start: string) => ({ from: pack(start), to: pack(`${start}\uffff`) });
 
+/** A number for the key's first two characters, in their order. */
+export const openingOf = (key: number) => Math.floor(key / SECOND_PLACE);
+
 /** Folded texts by position. Their keys lie together in memory, so scanning those is many times quicker. */
 export class TextColumn {
   readonly texts: string[] = [];
   readonly keys: number[] = [];
+  private readonly positionsByOpening = new Map<number, number[]>();
 
   push(text: string) {
+    const key = pack(text);
+    addToGroup(this.positionsByOpening, openingOf(key), this.texts.length);
     this.texts.push(text);
-    this.keys.push(pack(text));
+    this.keys.push(key);
   }
 
+  /** In no particular order. */
   beginningWith(start: string): number[] {
     const { keys, texts } = this;
     const { from, to } = keySpan(start);
-    const found: number[] = [];
-    for (let at = 0; at < keys.length; at++) {
-      const key = keys[at] ?? 0;
-      if (key >= from && key <= to) found.push(at);
-    }
-    return WHOLLY_PACKED.test(start) ? found : found.filter((at) => texts[at]?.startsWith(start));
+    let found: number[] = [];
+    for (let opening = openingOf(from); opening <= openingOf(to); opening++)
+      found = found.concat(this.positionsByOpening.get(opening) ?? []);
+    if (!WHOLLY_PACKED.test(start)) return found.filter((at) => texts[at]?.startsWith(start));
+    return start.length <= 2 ? found : found.filter((at) => (keys[at] ?? 0) >= from && (keys[at] ?? 0) <= to);
   }
 
   compare(a: number, b: number): number {

@@ -80,16 +80,17 @@ export class Vocabulary {
     const { letters, words } = this;
     const matches: WordMatch[] = [];
     for (let at = 0; at < letters.length; at++) {
+      // Each slip can explain one absent letter, which is cleared from these bits.
+      let absent = wanted & ~(letters[at] ?? 0);
+      absent &= absent - 1;
+      if (absent & (absent - 1)) continue;
       const key = words.keys[at] ?? 0;
       const sameInitial =
         key >= initial.from && key <= initial.to && (latin || words.texts[at]?.[0] === typed[0]);
       if (!sameInitial && typed.length < 5) continue;
       // People seldom get the first letter wrong, so that is the only slip such a word may hold.
       const limit = sameInitial ? allowed : 1;
-      let absent = wanted & ~(letters[at] ?? 0);
-      absent &= absent - 1;
-      if (limit > 1) absent &= absent - 1;
-      if (absent !== 0) continue;
+      if (absent && limit < 2) continue;
       const word = words.texts[at] ?? '';
       const slips = slipsBetween(typed, word, limit);
       if (!slips) continue;
