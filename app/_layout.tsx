@@ -1,8 +1,10 @@
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
+import { Platform } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { AppProviders } from '@/components/AppProviders';
+import { Rehearsal } from '@/components/navigation/Rehearsal';
 import { RootStack } from '@/components/navigation/RootStack';
 import { SaveAsLayer } from '@/components/SaveAsLayer';
 import { NoticeLayer } from '@/components/ui/NoticeLayer';
@@ -26,6 +28,7 @@ export default function RootLayout() {
   return (
     <GestureHandlerRootView>
       <StatusBar style="light" />
+      {Platform.OS === 'web' && <Rehearsal />}
       <AppProviders>
         <NoticeLayer>
           <SaveAsLayer>{fontsSettled && <RootStack />}</SaveAsLayer>

@@ -23,7 +23,7 @@
         display: flex;
       }
       /* The bases of components/ui/elements. `:where` lets any of the app's styles override them. */
-      :where(.box, .words) {
+      :where(.box, .words, .field) {
         box-sizing: border-box;
         margin: 0;
         border: 0 solid black;
@@ -60,6 +60,10 @@
         white-space: inherit;
         unicode-bidi: normal;
       }
+      :where(.field) {
+        appearance: none;
+        background: none;
+      }
       :where(.one-line) {
         max-width: 100%;
         overflow: hidden;
@@ -79,6 +83,10 @@
         overflow-anchor: none;
         /* Without a layer of its own, a list is repainted as it scrolls. */
         will-change: scroll-position;
+      }
+      /* A row that has not changed is then not painted again. */
+      .rows [data-index] {
+        contain: layout style;
       }
       .contain {
         object-fit: contain;

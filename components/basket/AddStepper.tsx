@@ -48,11 +48,6 @@ export function AddStepper({ productId, qty, onChange, compact, snug, style }: P
       />
     );
   }
-  if (qty === 0) {
-    return (
-      <IconButton icon="add" variant="solid" label={t('basket.add', { name })} onPress={() => change(1)} />
-    );
-  }
 
   const stepper = (
     <QuantityStepper
@@ -61,11 +56,12 @@ export function AddStepper({ productId, qty, onChange, compact, snug, style }: P
       value={qty}
       onChange={change}
       removable
+      addLabel={t('basket.add', { name })}
       snug={snug && !compact}
       style={compact ? undefined : style}
     />
   );
-  if (!compact) return stepper;
+  if (!compact || qty === 0) return stepper;
   const close = () => setOpenFor(undefined);
   return (
     <>

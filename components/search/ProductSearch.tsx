@@ -1,5 +1,5 @@
 import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
-import { Platform, StyleSheet, type TextInput } from 'react-native';
+import { StyleSheet, type TextInput } from 'react-native';
 import { BasketStepper } from '@/components/basket/BasketStepper';
 import { NothingFound } from '@/components/catalogue/NothingFound';
 import { PartialRangeBanner } from '@/components/catalogue/PartialRangeBanner';
@@ -26,7 +26,6 @@ interface Props {
   renderTrailing?: (productId: string) => ReactNode;
 }
 
-const IN_BROWSER = Platform.OS === 'web';
 const ABOVE_KEYBOARD = 4;
 const addToBasket = (productId: string) => <BasketStepper productId={productId} />;
 
@@ -56,11 +55,6 @@ export function ProductSearch({ initialQuery = '', renderTrailing = addToBasket 
   const matches = useMemo(() => asResults(products, query), [products, query]);
   const results = useTopFirst(query ? matches : own, ABOVE_KEYBOARD);
 
-  // A browser's field moves its caret to the start in a mount effect, so it must take no typing before then.
-  useEffect(() => {
-    if (IN_BROWSER) field.current?.focus();
-  }, []);
-
   useEffect(() => {
     text.current = typed;
     list.current?.scrollToTop();
@@ -70,7 +64,7 @@ export function ProductSearch({ initialQuery = '', renderTrailing = addToBasket 
     <Box style={styles.search}>
       <SearchField
         ref={field}
-        autoFocus={!IN_BROWSER}
+        autoFocus
         value={typed}
         onChangeText={setTyped}
         placeholder={t('catalogue.searchPlaceholder')}

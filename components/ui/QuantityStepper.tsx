@@ -1,9 +1,7 @@
 import { useEffect, useImperativeHandle, useRef, useState, type Ref } from 'react';
 import {
-  Platform,
   StyleSheet,
-  TextInput,
-  type FocusEvent,
+  type TextInput,
   type StyleProp,
   type TextInputKeyPressEvent,
   type ViewStyle,
@@ -12,7 +10,7 @@ import { colors, fonts, radius, sizes } from '@/constants/theme';
 import { t } from '@/constants/translations';
 import { MAX_QUANTITY } from '@/domain/limits';
 import { useLayout } from '@/hooks/useLayout';
-import { Box } from './elements';
+import { Box, Field } from './elements';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 
@@ -27,11 +25,11 @@ interface Props {
   min?: 0 | 1;
   /** Shows a bin at 1. A typed 0 then waits until typing ends, since it takes the row away. */
   removable?: boolean;
+  /** With this, 0 shows only the plus, under this name. */
+  addLabel?: string;
   /** Turns the return key into "next". */
   onNext?: () => void;
-  onFocus?: () => void;
   onKeyPress?: (event: TextInputKeyPressEvent) => void;
-  autoFocus?: boolean;
   /** Has no room to widen, so its digits grow less with the text size. */
   snug?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -49,10 +47,9 @@ export function QuantityStepper({
   onChange,
   min = 0,
   removable,
+  addLabel,
   onNext,
-  onFocus,
   onKeyPress,
-  autoFocus,
   snug,
   style,
   ref,
@@ -63,26 +60,22 @@ export function QuantityStepper({
   const [draft, setDraft] = useState<{ id?: string; text: string }>();
   const pending = draft && draft.id === id ? draft.text : undefined;
   const bin = removable && value === 1;
+  const folded = addLabel !== undefined && value === 0;
+  // A text field is slow to make, so a recycled row makes it only when needed, and then keeps it.
+  const [unfolded, setUnfolded] = useState(!folded);
+  if (!folded && !unfolded) setUnfolded(true);
 
   useImperativeHandle(ref, () => ({ focus: () => input.current?.focus() }), []);
   useEffect(() => {
-    if (id === undefined) return;
+    if (id === undefined || folded) return;
     const field = input.current;
-    return () => {
-      if (field?.isFocused()) field.blur();
-    };
-  }, [id]);
+    return () => field?.blur();
+  }, [id, folded]);
 
   function step(by: number) {
     const next = value + by;
     setDraft(undefined);
     if (next >= min && next <= MAX_QUANTITY) onChange(next);
-  }
-
-  function beginTyping({ target }: FocusEvent) {
-    // React Native for Web selects after a timeout, which loses a fast typist's first digit.
-    if (Platform.OS === 'web') (target as unknown as HTMLInputElement).select();
-    onFocus?.();
   }
 
   function type(text: string) {
@@ -106,43 +99,44 @@ export function QuantityStepper({
 
   // Tab stops only at the field, where the arrow keys step, so that a keyboard walks a long sheet quickly.
   return (
-    <Box style={[styles.stepper, style]}>
+    <Box style={folded ? styles.folded : [styles.stepper, style]}>
+      {unfolded && (
+        <Box style={folded ? styles.hidden : styles.rest}>
+          {' '}
+          <Tappable
+            label={t(bin ? 'common.quantity.remove' : 'common.quantity.decrease', { name })}
+            tabIndex={-1}
+            disabled={value <= min}
+            onPress={() => step(-1)}
+            style={styles.step}
+          >
+            <Icon name={bin ? 'trash-outline' : 'remove'} color={value <= min ? colors.pale : colors.text} />
+          </Tappable>
+          <Field
+            ref={input}
+            aria-label={t('common.quantity.field', { name })}
+            value={pending ?? String(value)}
+            onChangeText={type}
+            onKeyPress={stepWithArrows}
+            onBlur={finishTyping}
+            onSubmitEditing={onNext}
+            submitBehavior={onNext ? 'submit' : 'blurAndSubmit'}
+            enterKeyHint={onNext ? 'next' : 'done'}
+            inputMode="numeric"
+            selectTextOnFocus
+            maxLength={String(MAX_QUANTITY).length}
+            allowFontScaling={false}
+            style={[
+              styles.field,
+              scale !== 1 && { fontSize: 17 * scale, width: Math.max(sizes.target, DIGITS_WIDTH * scale) },
+              value === 0 && styles.zero,
+            ]}
+          />
+        </Box>
+      )}
       <Tappable
-        label={t(bin ? 'common.quantity.remove' : 'common.quantity.decrease', { name })}
-        tabIndex={-1}
-        disabled={value <= min}
-        onPress={() => step(-1)}
-        style={styles.step}
-      >
-        <Icon name={bin ? 'trash-outline' : 'remove'} color={value <= min ? colors.pale : colors.text} />
-      </Tappable>
-      <TextInput
-        ref={input}
-        aria-label={t('common.quantity.field', { name })}
-        value={pending ?? String(value)}
-        onChangeText={type}
-        onKeyPress={stepWithArrows}
-        onFocus={beginTyping}
-        onBlur={finishTyping}
-        onSubmitEditing={onNext}
-        submitBehavior={onNext ? 'submit' : 'blurAndSubmit'}
-        blurOnSubmit={!onNext}
-        enterKeyHint={onNext ? 'next' : 'done'}
-        inputMode="numeric"
-        autoComplete="off"
-        autoFocus={autoFocus}
-        selectTextOnFocus={Platform.OS !== 'web'}
-        maxLength={String(MAX_QUANTITY).length}
-        allowFontScaling={false}
-        style={[
-          styles.field,
-          scale !== 1 && { fontSize: 17 * scale, width: Math.max(sizes.target, DIGITS_WIDTH * scale) },
-          value === 0 && styles.zero,
-        ]}
-      />
-      <Tappable
-        label={t('common.quantity.increase', { name })}
-        tabIndex={-1}
+        label={folded ? addLabel : t('common.quantity.increase', { name })}
+        tabIndex={folded ? 0 : -1}
         disabled={value >= MAX_QUANTITY}
         onPress={() => step(1)}
         style={[styles.step, value >= MAX_QUANTITY ? styles.full : styles.increase]}
@@ -163,6 +157,9 @@ const styles = StyleSheet.create({
     // A border would take its width from the three targets.
     boxShadow: `inset 0 0 0 1px ${colors.controlBorder}`,
   },
+  folded: { width: sizes.target, height: sizes.target },
+  rest: { flexDirection: 'row', flexGrow: 1 },
+  hidden: { display: 'none' },
   step: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.round },
   increase: { backgroundColor: colors.primary },
   full: { backgroundColor: colors.pale },

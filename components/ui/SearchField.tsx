@@ -1,32 +1,27 @@
-import type { Ref } from 'react';
-import { StyleSheet, TextInput, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { colors, radius, sizes, spacing, typography } from '@/constants/theme';
 import { t } from '@/constants/translations';
-import { Box } from './elements';
+import { Box, Field } from './elements';
+import type { FieldProps } from './elements/props';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 
-interface Props extends Omit<TextInputProps, 'style'> {
-  value: string;
-  onChangeText: (text: string) => void;
+interface Props extends Omit<FieldProps, 'style'> {
   /** Also the field's accessible name. */
   placeholder: string;
   style?: StyleProp<ViewStyle>;
-  ref?: Ref<TextInput>;
 }
 
 export function SearchField({ style, ...input }: Props) {
   return (
     <Box style={[styles.field, style]}>
-      <TextInput
+      <Field
         role="searchbox"
         aria-label={input.placeholder}
         autoCapitalize="none"
-        autoCorrect={false}
         enterKeyHint="search"
         maxLength={100}
         maxFontSizeMultiplier={2}
-        placeholderTextColor={colors.textSecondary}
         {...input}
         style={[styles.input, input.value !== '' && styles.clearable]}
       />

@@ -79,11 +79,12 @@ export class ProductIndex<Product extends Searchable> {
   }
 
   /** The customer's own products first, then starts of a word or of the SKU, then near spellings. */
-  search(query: string, ownIds: readonly string[], selection: Selection<Product>): Found<Product> {
+  search(query: string, ownIds: readonly string[], { limit, accept }: Selection<Product>): Found<Product> {
     if (isSearchable(query)) {
       for (const words of this.readings(queryWords(query))) {
-        const found = this.rank(words, ownIds, selection);
-        if (found.total > 0) return { ...found, query: words.join(' ') };
+        const shortlist = new Shortlist(limit);
+        const total = this.rank(words, ownIds, accept, shortlist);
+        if (total > 0) return { products: this.productsOn(shortlist), total, query: words.join(' ') };
       }
     }
     return { products: [], total: 0, query };
@@ -110,7 +111,14 @@ export class ProductIndex<Product extends Searchable> {
   }
 
   // The loops from here on run over thousands of matches, and are plain because phones interpret them.
-  private rank(words: string[], ownIds: readonly string[], { limit, accept }: Selection<Product>) {
+
+  /** Offers each match to the shortlist, and counts them. */
+  private rank(
+    words: string[],
+    ownIds: readonly string[],
+    accept: Selection<Product>['accept'],
+    shortlist: Shortlist,
+  ) {
     const { products, listed, nameLengths } = this;
     const [names, skus] = [this.names.keys, this.skus.keys];
     const { slots, costs } = this.matchAll(words);
@@ -118,7 +126,6 @@ export class ProductIndex<Product extends Searchable> {
     for (const id of ownIds) own[this.slotsById.get(id) ?? -1] = 1;
     const { from: firstSku, to: lastSku } = keySpan(words.join(''));
     const { from: firstName, to: lastName } = keySpan(words[0]?.slice(0, 3) ?? '');
-    const shortlist = new Shortlist(limit);
     let total = 0;
     for (let at = 0; at < slots.length; at++) {
       const slot = slots[at] ?? 0;
@@ -137,7 +144,7 @@ export class ProductIndex<Product extends Searchable> {
       const rank = tier * TIER + likeness * (LENGTH_CEILING + 1) + (place | 0);
       if (rank <= shortlist.cutoff) shortlist.add(rank, slot);
     }
-    return { products: this.productsOn(shortlist), total };
+    return total;
   }
 
   /** The slots whose SKUs start with all the words, or whose names match every one, and what each costs. */

@@ -43,7 +43,7 @@ export const loadStoredRange = oncePerStore(async (dispatch, _getState, { catalo
 });
 
 /** A word's start, a slip, two words and a SKU. */
-const PRACTICE_QUERIES = ['ch', 'tomatos', 'olive oi', '10'];
+const PRACTICE_QUERIES = ['ch', 'tomatos', 'olive oi', '10', '00'];
 
 /** The first searches also pay for compiling their code, so they are made while nobody is waiting. */
 export const practiseSearching = oncePerStore(async (_dispatch, getState) => {

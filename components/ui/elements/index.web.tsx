@@ -2,10 +2,12 @@
 // more than doubles the cost of a row. Their base classes are in public/index.html.
 'use no memo';
 import { weakMapMemoize } from '@reduxjs/toolkit';
-import { createElement, type KeyboardEvent, type MouseEvent } from 'react';
+import { createElement, useDeferredValue, type KeyboardEvent, type MouseEvent } from 'react';
 import type { BoxProps, PictureProps, TargetProps, WordsProps } from './props';
 import { quickTap } from './quickTap';
 import { webStyle } from './webStyle';
+
+export { Field } from './WebField';
 
 export function Box({ style, testID, accessible: _, ...box }: BoxProps) {
   return createElement('div', { ...box, ...webStyle('box', style), 'data-testid': testID });
@@ -56,10 +58,10 @@ export function Target({ style, onPress, disabled, tabIndex, ...target }: Target
 }
 
 export function Picture({ url, onError, style }: PictureProps) {
-  // The key keeps the last product's picture from showing while the next one loads.
+  // Starting a load is slow, so it waits until the words beside the picture are shown.
+  if (useDeferredValue(url, '') !== url) return null;
   return (
     <img
-      key={url}
       alt=""
       src={url}
       loading="lazy"

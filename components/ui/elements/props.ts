@@ -1,5 +1,14 @@
 import type { ReactNode, Ref } from 'react';
-import type { ImageStyle, PressableProps, StyleProp, TextProps, View, ViewProps } from 'react-native';
+import type {
+  ImageStyle,
+  PressableProps,
+  StyleProp,
+  TextInput,
+  TextInputProps,
+  TextProps,
+  View,
+  ViewProps,
+} from 'react-native';
 
 type Aria = Extract<keyof ViewProps, 'role' | `aria-${string}`>;
 
@@ -25,6 +34,31 @@ export interface TargetProps extends Pick<PressableProps, Aria | 'disabled' | 't
   style?: ViewProps['style'];
   children?: ReactNode;
   ref?: Ref<View>;
+}
+
+/** One line of text that is never corrected or completed. */
+export interface FieldProps extends Pick<
+  TextInputProps,
+  | Aria
+  | 'style'
+  | 'placeholder'
+  | 'maxLength'
+  | 'inputMode'
+  | 'enterKeyHint'
+  | 'autoCapitalize'
+  | 'autoComplete'
+  | 'autoFocus'
+  | 'selectTextOnFocus'
+  | 'submitBehavior'
+  | 'onKeyPress'
+  | 'allowFontScaling'
+  | 'maxFontSizeMultiplier'
+> {
+  value: string;
+  onChangeText: (text: string) => void;
+  onSubmitEditing?: () => void;
+  onBlur?: () => void;
+  ref?: Ref<TextInput>;
 }
 
 /** Decoration only: what it shows is also said in words nearby. */
