@@ -84,9 +84,12 @@
         /* Without a layer of its own, a list is repainted as it scrolls. */
         will-change: scroll-position;
       }
-      /* A row that has not changed is then not painted again. */
-      .rows [data-index] {
-        contain: layout style;
+      /* A row that has only moved is then not painted again. The margin keeps its shadow. */
+      @supports (overflow-clip-margin: 8px) {
+        .rows [data-index] {
+          contain: content;
+          overflow-clip-margin: 8px;
+        }
       }
       .contain {
         object-fit: contain;

@@ -45,16 +45,16 @@ export function BasketLine({ productId, controls, brief, onSwap, style }: Props)
   const bin = <IconButton icon="close" label={removeLabel} color={colors.textSecondary} onPress={remove} />;
 
   const trailing = unavailable ? (
-    <Box style={styles.controls}>
+    <>
       <LinkButton
         title={t('basket.skipped.swap')}
         label={t('basket.skipped.swapName', { name })}
         onPress={() => onSwap({ productId, qty })}
       />
       {bin}
-    </Box>
+    </>
   ) : controls === 'remove' ? (
-    <Box style={[styles.controls, styles.removing]}>
+    <Box style={styles.removing}>
       <AppText weight="bold">{qty}</AppText>
       <Button
         compact
@@ -66,10 +66,10 @@ export function BasketLine({ productId, controls, brief, onSwap, style }: Props)
       />
     </Box>
   ) : (
-    <Box style={styles.controls}>
+    <>
       <BasketStepper productId={productId} />
       {controls === 'both' && bin}
-    </Box>
+    </>
   );
 
   return (
@@ -93,7 +93,12 @@ export function BasketLine({ productId, controls, brief, onSwap, style }: Props)
 }
 
 const styles = StyleSheet.create({
-  controls: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', gap: spacing.xs },
   // As wide as the stepper that it replaces, so that no name wraps differently and no row moves.
-  removing: { minWidth: sizes.stepper, gap: spacing.md },
+  removing: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    minWidth: sizes.stepper,
+    gap: spacing.md,
+  },
 });

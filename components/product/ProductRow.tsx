@@ -20,8 +20,6 @@ interface Props {
   note?: ReactNode;
   /** A stepper or a button, at the end of the row. */
   trailing?: ReactNode;
-  /** Under the row, outside its link. */
-  below?: ReactNode;
   /** A search to mark in the name. */
   highlight?: string;
   picture?: boolean;
@@ -37,7 +35,6 @@ export function ProductRow({
   productId,
   note,
   trailing,
-  below,
   highlight,
   picture = true,
   onOpen,
@@ -47,44 +44,40 @@ export function ProductRow({
   const { narrow, largeText } = useLayout();
   const product = useAppSelector((state) => selectProduct(state, productId));
   const unavailable = product && unavailableReason(product);
-  const pictured = picture && !narrow;
   const name = product?.name ?? t('product.unknown');
   return (
-    <Box testID={testID} style={[styles.item, style]}>
-      <Box style={largeText ? styles.stack : styles.row}>
-        <Tappable
-          role="link"
-          onPress={onOpen ?? (() => openProduct(productId))}
-          style={[styles.link, !largeText && styles.fill]}
-        >
-          {pictured && <ProductPicture productId={productId} size={PICTURE} />}
-          <Box style={styles.fill}>
-            <AppText variant="label" color={unavailable && colors.textSecondary} numberOfLines={4}>
-              {highlight ? <Highlighted text={name} query={highlight} /> : name}
+    <Box testID={testID} style={[styles.item, largeText ? styles.stack : styles.row, style]}>
+      <Tappable
+        role="link"
+        onPress={onOpen ?? (() => openProduct(productId))}
+        style={[styles.link, !largeText && styles.fill]}
+      >
+        {picture && !narrow && <ProductPicture productId={productId} size={PICTURE} />}
+        <Box style={styles.fill}>
+          <AppText variant="label" color={unavailable && colors.textSecondary} numberOfLines={4}>
+            {highlight ? <Highlighted text={name} query={highlight} /> : name}
+          </AppText>
+          {product && (
+            <AppText variant="small">
+              {product.packSize && `${product.packSize} · `}
+              <ProductPrice productId={productId} variant="small" muted={Boolean(unavailable)} />
             </AppText>
-            {product && (
-              <AppText variant="small">
-                {product.packSize && `${product.packSize} · `}
-                <ProductPrice productId={productId} variant="small" muted={Boolean(unavailable)} />
+          )}
+          {unavailable ? (
+            <AppText variant="caption" weight="semibold" color={colors.error}>
+              {t(`common.unavailable.${unavailable}`)}
+            </AppText>
+          ) : (
+            product?.stockState === 'low' && (
+              <AppText variant="caption" weight="semibold" color={tones.warning.text}>
+                {t('product.stock.low')}
               </AppText>
-            )}
-            {unavailable ? (
-              <AppText variant="caption" weight="semibold" color={colors.error}>
-                {t(`common.unavailable.${unavailable}`)}
-              </AppText>
-            ) : (
-              product?.stockState === 'low' && (
-                <AppText variant="caption" weight="semibold" color={tones.warning.text}>
-                  {t('product.stock.low')}
-                </AppText>
-              )
-            )}
-            {typeof note === 'string' ? note !== '' && <AppText variant="caption">{note}</AppText> : note}
-          </Box>
-        </Tappable>
-        {trailing ? <Box style={largeText && styles.end}>{trailing}</Box> : null}
-      </Box>
-      {below ? <Box style={pictured && styles.indented}>{below}</Box> : null}
+            )
+          )}
+          {typeof note === 'string' ? note !== '' && <AppText variant="caption">{note}</AppText> : note}
+        </Box>
+      </Tappable>
+      {largeText && trailing ? <Box style={styles.end}>{trailing}</Box> : trailing}
     </Box>
   );
 }
@@ -95,6 +88,11 @@ const styles = StyleSheet.create({
   stack: { gap: spacing.sm },
   link: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   fill: { flex: 1 },
-  end: { alignSelf: 'flex-end', maxWidth: '100%' },
-  indented: { paddingLeft: PICTURE + spacing.sm },
+  end: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    alignSelf: 'flex-end',
+    maxWidth: '100%',
+  },
 });

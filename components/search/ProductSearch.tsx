@@ -60,6 +60,10 @@ export function ProductSearch({ initialQuery = '', renderTrailing = addToBasket 
     list.current?.scrollToTop();
   }, [typed]);
 
+  const renderResult = ({ item }: { item: Result }) => (
+    <SearchResult {...item} renderTrailing={renderTrailing} aroundTrailing={typeOver} />
+  );
+
   return (
     <Box style={styles.search}>
       <SearchField
@@ -82,9 +86,7 @@ export function ProductSearch({ initialQuery = '', renderTrailing = addToBasket 
             rowHeight={sizes.row}
             ref={list}
             data={results}
-            renderItem={({ item }) => (
-              <SearchResult {...item} renderTrailing={renderTrailing} aroundTrailing={typeOver} />
-            )}
+            renderItem={renderResult}
             onEndReached={showMore}
             contentContainerStyle={styles.content}
           />

@@ -11,6 +11,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { areas, colors, sizes, spacing, type Area } from '@/constants/theme';
 import { t } from '@/constants/translations';
 import { useLayout } from '@/hooks/useLayout';
+import { Box } from './elements';
 import { SCROLLER_TAB_INDEX } from './keyboardScrolling';
 import { OfflineBar } from './OfflineBar';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
@@ -56,9 +57,9 @@ export function Screen({ area, scroll, readable, refreshControl, footer, childre
   const sides = { paddingLeft: insets.left, paddingRight: insets.right };
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      <View style={[{ backgroundColor: areas[area].solid, paddingTop: insets.top }, sides]}>
+      <Box style={[{ backgroundColor: areas[area].solid, paddingTop: insets.top }, sides]}>
         <ScreenHeader {...header} />
-      </View>
+      </Box>
       {inView && <OfflineBar />}
       <View
         style={[styles.fill, sides, { paddingBottom: bodyInset }]}
@@ -74,19 +75,19 @@ export function Screen({ area, scroll, readable, refreshControl, footer, childre
             {children}
           </ScrollView>
         ) : (
-          <View style={[styles.fill, column]}>{children}</View>
+          <Box style={[styles.fill, column]}>{children}</Box>
         )}
         {afloat && inView && (
-          <View style={[styles.floating, { right: spacing.lg + insets.right }]}>{afloat}</View>
+          <Box style={[styles.floating, { right: spacing.lg + insets.right }]}>{afloat}</Box>
         )}
       </View>
       {footer ? (
-        <View style={[styles.bar, sides, { paddingBottom: insets.bottom }]}>
-          <View style={[styles.footer, short && styles.shortFooter, column]}>
-            <View style={styles.actions}>{footer}</View>
+        <Box style={[styles.bar, sides, { paddingBottom: insets.bottom }]}>
+          <Box style={[styles.footer, short && styles.shortFooter, column]}>
+            <Box style={styles.actions}>{footer}</Box>
             {inView && docked}
-          </View>
-        </View>
+          </Box>
+        </Box>
       ) : null}
     </KeyboardAvoidingView>
   );

@@ -1,3 +1,4 @@
+import { startTransition } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 
@@ -26,7 +27,9 @@ export function showNotice(notice: Notice) {
 /** A sheet has its own toast host. When it closes, this hands the notice to the host beneath. */
 export function resumeNotice() {
   if (!showing || showing.until <= Date.now()) return;
-  Toast.show({ type: 'notice', props: showing.notice, visibilityTime: showing.until - Date.now() });
+  const toast = { type: 'notice', props: showing.notice, visibilityTime: showing.until - Date.now() };
+  // The change that it reports is drawn first.
+  startTransition(() => Toast.show(toast));
 }
 
 export function dismissNotice() {
