@@ -17,15 +17,13 @@ export function CheckoutNotices({ onReloadSlots }: Props) {
   const refusal = useAppSelector(selectRefusal);
   const unpaid = useAppSelector(selectUnpaidOrder);
   if (paying) return <SendingBanner />;
+  const retry = onReloadSlots && { label: t('common.retry'), onPress: onReloadSlots };
   return (
     <>
-      {offline && <Banner tone="error" icon="cloud-offline" message={t('checkout.offline')} />}
-      {onReloadSlots && (
-        <Banner
-          tone="error"
-          message={t('checkout.slot.failed')}
-          action={{ label: t('common.retry'), onPress: onReloadSlots }}
-        />
+      {offline ? (
+        <Banner tone="error" icon="cloud-offline" message={t('checkout.offline')} action={retry} />
+      ) : (
+        retry && <Banner tone="error" message={t('checkout.slot.failed')} action={retry} />
       )}
       {refusal && <Banner tone="error" message={refusal} />}
       {unpaid && (

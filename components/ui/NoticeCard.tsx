@@ -11,8 +11,9 @@ import { LinkButton } from './LinkButton';
 import { statusIcons } from './statusIcons';
 
 export function NoticeCard({ title, detail, tone = 'success', actions = [] }: Notice) {
-  const { height, largeText } = useLayout();
-  const inline = !largeText && actions.length === 1 && (actions[0]?.label.length ?? 0) < 10;
+  const { height, narrow, largeText } = useLayout();
+  const roomy = !largeText && !(narrow && detail);
+  const inline = roomy && actions.length === 1 && (actions[0]?.label.length ?? 0) < 10;
   const links = actions.map(({ label, onPress }) => (
     <LinkButton
       key={label}

@@ -17,7 +17,8 @@ export function watchWindows({ onLead, onStored }: WindowWatcher): void {
     if (document.hidden) return;
     // A tab that was frozen may not have heard that it lost the lead.
     review();
-    if (!leading) localStorage.setItem(LEAD_KEY, own);
+    if (leading) return;
+    localStorage.setItem(LEAD_KEY, own);
     review();
   }
 
