@@ -218,3 +218,13 @@ test('two each of three new products take three letters and two taps apiece', as
   const quantities = async () => (await customer.get('/basket')).lines.map(({ qty }) => qty);
   await expect.poll(quantities).toEqual([2, 2, 2]);
 });
+
+test('a plus pressed from the keyboard keeps the focus as its stepper opens', async ({ page }) => {
+  await openCatalogue(page, 'ketchup');
+  const tile = tiles(page)
+    .filter({ hasText: /ketchup/i })
+    .first();
+  await tile.getByRole('button', { name: /^Add / }).press('Enter');
+  await page.keyboard.press('Enter');
+  await expect(tile.getByRole('textbox')).toHaveValue('2');
+});

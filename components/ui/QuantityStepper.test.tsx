@@ -74,3 +74,12 @@ test('never applies half-typed text to the product that a recycled row shows nex
   fireEvent(recycled, 'blur');
   expect(onChange).not.toHaveBeenCalled();
 });
+
+test('folds to its plus at 0, where it has a name for adding', () => {
+  render(<Counter start={0} addLabel="Add Chips" removable />);
+  fireEvent.press(button('Add Chips'));
+  expect(field()).toHaveDisplayValue('1');
+  fireEvent.press(button('Remove Chips'));
+  expect(screen.getAllByRole('button')).toEqual([button('Add Chips')]);
+  expect(screen.queryByLabelText('Quantity of Chips')).toBeNull();
+});
