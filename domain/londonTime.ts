@@ -1,4 +1,4 @@
-import { UTCDate } from '@date-fns/utc';
+import { UTCDateMini } from '@date-fns/utc/date/mini';
 import { format } from 'date-fns/format';
 
 export const MINUTE_MS = 60_000;
@@ -18,9 +18,9 @@ function londonOffsetMs(time: number): number {
   return time >= lastSundayAtOneUtc(year, 2) && time < lastSundayAtOneUtc(year, 9) ? HOUR_MS : 0;
 }
 
-function wallClock(instant: Instant): UTCDate {
+function wallClock(instant: Instant): Date {
   const time = new Date(instant).getTime();
-  return new UTCDate(time + londonOffsetMs(time));
+  return new UTCDateMini(time + londonOffsetMs(time));
 }
 
 /** Formats with a date-fns pattern as a clock in London shows it, whatever zone this device is in. */

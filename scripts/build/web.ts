@@ -12,6 +12,8 @@ export async function writeServiceWorker(folder: string) {
     globPatterns: ['**/*.{html,js,css,ttf,ico}'],
     // The default leaves out node_modules, which is where the export puts the fonts.
     globIgnores: [],
+    // A hashed name needs no revision. With one, the bundle is downloaded twice and is not compiled ahead.
+    dontCacheBustURLsMatching: /[.-][\da-f]{32}\./,
     maximumFileSizeToCacheInBytes: 10_000_000,
     navigateFallback: '/index.html',
     navigateFallbackDenylist: [/^\/api(\/|$)/, /^\/\.well-known\//],
