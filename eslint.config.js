@@ -55,6 +55,19 @@ export default defineConfig(
       '@typescript-eslint/no-invalid-void-type': 'off',
     },
   },
+  {
+    files: ['**/*.tsx'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'JSXElement[openingElement.name.name!=/^(AppText|Words)$/] > JSXExpressionContainer > Literal[value=/^/]',
+          message: 'A phone cannot draw text outside a text element, though a browser can.',
+        },
+      ],
+    },
+  },
   // Playwright's fixtures take a callback named `use`, which is not React's.
   { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
   ...appLayers.map((layer, index) => mayNotImport(layer, [...appLayers.slice(0, index), 'backend'])),

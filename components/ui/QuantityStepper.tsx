@@ -102,7 +102,6 @@ export function QuantityStepper({
     <Box style={folded ? styles.folded : [styles.stepper, style]}>
       {unfolded && (
         <Box style={folded ? styles.hidden : styles.rest}>
-          {' '}
           <Tappable
             label={t(bin ? 'common.quantity.remove' : 'common.quantity.decrease', { name })}
             tabIndex={-1}
