@@ -42,12 +42,14 @@ export const loadStoredRange = oncePerStore(async (dispatch, _getState, { catalo
   return intact ? undefined : progress.cursor;
 });
 
-/** A word's start, a slip, two words and a SKU. */
-const PRACTICE_QUERIES = ['ch', 'tomatos', 'olive oi', '10', '00'];
+/** A word's start, a slip and two words. */
+const PRACTICE_QUERIES = ['ch', 'tomatos', 'olive oi'];
 
 /** The first searches also pay for compiling their code, so they are made while nobody is waiting. */
 export const practiseSearching = oncePerStore(async (_dispatch, getState) => {
-  for (const query of PRACTICE_QUERIES) {
+  const [sample] = Object.values(selectShelves(getState())[0] ?? {});
+  const startOfSku = sample ? [sample.sku.slice(0, 2)] : [];
+  for (const query of [...PRACTICE_QUERIES, ...startOfSku]) {
     await nextTask();
     const { products } = findProducts(selectShelves(getState()), { query, ownIds: [], limit: 10 });
     for (const { name } of products) highlightRanges(name, query);
