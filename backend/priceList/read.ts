@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
+import { addToGroup } from '@/domain/addToGroup';
 import {
   listedFieldsSchema,
   MAX_IMPORT_ROWS,
@@ -119,9 +120,7 @@ export async function readPriceList(
     }
     if (problems.length > problemsBefore) continue;
     const product = fields as PriceListRow;
-    const repeats = bySku.get(product.sku);
-    if (repeats) repeats.push(product);
-    else bySku.set(product.sku, [product]);
+    addToGroup(bySku, product.sku, product);
   }
 
   const rows: PriceListRow[] = [];

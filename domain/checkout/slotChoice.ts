@@ -1,3 +1,4 @@
+import { addToGroup } from '../addToGroup';
 import { HOUR_MS, londonDay, londonTimeOfDay, MINUTE_MS } from '../londonTime';
 import { bookingWindow } from '../slots';
 import type { Fulfilment, Slot } from '../wire/branches';
@@ -34,10 +35,7 @@ export const preselectSlot = (slots: readonly Slot[], usual: string | undefined)
 
 export function slotsByDay(slots: readonly Slot[]): Map<string, Slot[]> {
   const days = new Map<string, Slot[]>();
-  for (const slot of slots) {
-    const day = londonDay(slot.start);
-    days.set(day, [...(days.get(day) ?? []), slot]);
-  }
+  for (const slot of slots) addToGroup(days, londonDay(slot.start), slot);
   return days;
 }
 

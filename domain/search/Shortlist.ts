@@ -1,8 +1,4 @@
-export function addToGroup(groups: Map<number, number[]>, key: number, slot: number) {
-  const peers = groups.get(key);
-  if (peers) peers.push(slot);
-  else groups.set(key, [slot]);
-}
+import { addToGroup } from '../addToGroup';
 
 /** Keeps the slots with the lowest ranks, so that thousands of matches need no sorting. */
 export class Shortlist {

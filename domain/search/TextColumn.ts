@@ -1,4 +1,4 @@
-import { addToGroup } from './Shortlist';
+import { addToGroup } from '../addToGroup';
 
 // The end of the text, a space, ten digits, 26 letters and anything else. Ten of these fit a double exactly.
 const SYMBOLS = 39;

@@ -36,7 +36,7 @@ export interface TargetProps extends Pick<PressableProps, Aria | 'disabled' | 't
   ref?: Ref<View>;
 }
 
-/** One line of text that is never corrected or completed. */
+/** One line of text with no autocorrection. */
 export interface FieldProps extends Pick<
   TextInputProps,
   | Aria
