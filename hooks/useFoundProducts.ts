@@ -1,12 +1,12 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { isSearchable } from '@/domain/search';
 import { fetchSuggestions, selectCatalogueStatus } from '@/store/catalogue';
-import { findProducts, selectFilterTest, type RangeFilters } from '@/store/catalogue/finding';
+import { FIRST_PAGE, recallProducts, selectFilterTest, type RangeFilters } from '@/store/catalogue/finding';
 import { selectShelves } from '@/store/catalogue/selectors';
 import { selectOwnProductIds } from '@/store/prediction';
 import { useAppDispatch, useAppSelector } from './useStore';
 
-const FIRST_PAGE = 40;
+const NOTHING = { products: [], total: 0, query: '' };
 const TYPING_PAUSE_MS = 250;
 
 /**
@@ -24,11 +24,7 @@ export function useFoundProducts(typed: string, filters: RangeFilters, listing: 
   const searchKey = JSON.stringify([query, filters]);
   const [extent, setExtent] = useState({ searchKey, limit: FIRST_PAGE });
   const limit = extent.searchKey === searchKey ? extent.limit : FIRST_PAGE;
-  const found = useMemo(
-    () =>
-      shelves ? findProducts(shelves, { query, ownIds, accept, limit }) : { products: [], total: 0, query },
-    [shelves, query, ownIds, accept, limit],
-  );
+  const found = shelves ? recallProducts(shelves, ownIds, accept, limit, query) : NOTHING;
 
   // While the range is still downloading, the server's matches join the shelves ahead of their turn.
   useEffect(() => {

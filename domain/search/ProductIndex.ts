@@ -40,6 +40,7 @@ export class ProductIndex<Product extends Searchable> {
   private readonly skus = new TextColumn();
   private readonly slotsById = new Map<string, number>();
   private readonly vocabulary = new Vocabulary();
+  private marked?: { ids: readonly string[]; marks: Uint8Array };
 
   put(product: Product) {
     let slot = this.slotsById.get(product.id) ?? -1;
@@ -96,6 +97,15 @@ export class ProductIndex<Product extends Searchable> {
       .map((slot) => this.products[slot] as Product);
   }
 
+  /** A 1 in the slot of each of these products. A device asks for the same ones with every key. */
+  private marksOf(ids: readonly string[]) {
+    if (this.marked?.ids !== ids || this.marked.marks.length !== this.products.length) {
+      this.marked = { ids, marks: new Uint8Array(this.products.length) };
+      for (const id of ids) this.marked.marks[this.slotsById.get(id) ?? -1] = 1;
+    }
+    return this.marked.marks;
+  }
+
   /** Run-together words split, then the words as typed, then joined, then without a pack size. */
   private *readings(words: string[]): Generator<string[]> {
     if (words.length === 0) return;
@@ -122,8 +132,7 @@ export class ProductIndex<Product extends Searchable> {
     const { products, listed, nameLengths } = this;
     const [names, skus] = [this.names.keys, this.skus.keys];
     const { slots, costs } = this.matchAll(words);
-    const own = new Uint8Array(products.length);
-    for (const id of ownIds) own[this.slotsById.get(id) ?? -1] = 1;
+    const own = this.marksOf(ownIds);
     const { from: firstSku, to: lastSku } = keySpan(words.join(''));
     const { from: firstName, to: lastName } = keySpan(words[0]?.slice(0, 3) ?? '');
     let total = 0;

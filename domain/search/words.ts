@@ -23,7 +23,7 @@ export const bareSku = (sku: string) => wordsOf(sku).join('');
 
 export const skuStartsWith = (sku: string, query: string) => bareSku(sku).startsWith(bareSku(query));
 
-const MIN_QUERY_LENGTH = 2;
+export const MIN_QUERY_LENGTH = 2;
 export const MAX_QUERY_LENGTH = 140;
 const MAX_QUERY_WORDS = 12;
 

@@ -1,4 +1,4 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { subtreeOf } from '@/domain/categoryTree';
 import { isSearchable } from '@/domain/search';
 import { alternativesTo } from '@/domain/search/alternatives';
@@ -44,6 +44,19 @@ export function findProducts(shelves: readonly Shelf[], { query, ownIds, ...sele
   const index = indexOfShelves(shelves);
   return isSearchable(query) ? index.search(query, ownIds, selection) : index.list(selection);
 }
+
+export const FIRST_PAGE = 40;
+
+/** The same, remembered for as long as the shelves and the customer's own products stay as they are. */
+export const recallProducts = weakMapMemoize(
+  (
+    shelves: readonly Shelf[],
+    ownIds: readonly string[],
+    accept: Wanted['accept'],
+    limit: number,
+    query: string,
+  ) => findProducts(shelves, { query, ownIds, accept, limit }),
+);
 
 const ALTERNATIVES_SHOWN = 6;
 

@@ -1,14 +1,10 @@
-import { highlightRanges } from '@/domain/search';
 import type { PublishedRow } from '@/domain/wire/catalogue';
+import { nextTask } from '../nextTask';
 import type { AppThunk } from '../types';
 import type { CatalogueCache } from './cache';
-import { findProducts } from './finding';
 import { indexSlice } from './searchIndex';
 import { selectShelves } from './selectors';
 import { detailsReceived, feedAdvanced, productsReceived } from './slice';
-
-/** Lets taps and paints in between slices of work. */
-const nextTask = () => new Promise<void>((resolve) => setTimeout(resolve, 0));
 
 /** Indexes what has just been shelved, in tasks of its own, so that no keystroke has to. */
 export const indexShelved: AppThunk<Promise<void>> = async (_dispatch, getState) => {
@@ -40,18 +36,4 @@ export const loadStoredRange = oncePerStore(async (dispatch, _getState, { catalo
   });
   if (intact) dispatch(feedAdvanced(progress));
   return intact ? undefined : progress.cursor;
-});
-
-/** A word's start, a slip and two words. */
-const PRACTICE_QUERIES = ['ch', 'tomatos', 'olive oi'];
-
-/** The first searches also pay for compiling their code, so they are made while nobody is waiting. */
-export const practiseSearching = oncePerStore(async (_dispatch, getState) => {
-  const [sample] = Object.values(selectShelves(getState())[0] ?? {});
-  const startOfSku = sample ? [sample.sku.slice(0, 2)] : [];
-  for (const query of [...PRACTICE_QUERIES, ...startOfSku]) {
-    await nextTask();
-    const { products } = findProducts(selectShelves(getState()), { query, ownIds: [], limit: 10 });
-    for (const { name } of products) highlightRanges(name, query);
-  }
 });

@@ -1,9 +1,10 @@
 import { customerForgotten } from '../persist';
 import type { Syncer } from '../types';
 import { followFeed, readOffers } from './feed';
-import { loadStoredRange, practiseSearching } from './loading';
+import { loadStoredRange } from './loading';
 import { fetchOwnProducts, storeOwnProducts } from './ownProducts';
 import { reprice } from './priceClock';
+import { searchAhead } from './searchAhead';
 import { refreshEnded } from './slice';
 
 export const catalogueSyncer: Syncer = {
@@ -22,7 +23,7 @@ export const catalogueSyncer: Syncer = {
       dispatch(refreshEnded({ failed: true }));
       throw error;
     } finally {
-      void dispatch(practiseSearching);
+      void dispatch(searchAhead);
       await dispatch(storeOwnProducts);
     }
   },
