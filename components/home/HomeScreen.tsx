@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 import { UnpaidOrderBanner } from '@/components/orders/UnpaidOrderBanner';
 import { PromotionCarousel } from '@/components/promotions/PromotionCarousel';
 import { Screen } from '@/components/ui/Screen';
@@ -28,7 +29,7 @@ export function HomeScreen() {
   const now = useNow(HOUR_MS);
   const customer = useAppSelector(selectCustomer);
   const branch = useAppSelector(selectBranches).find(({ id }) => id === customer?.defaultBranchId);
-  const offers = useAppSelector(selectBannerOffers);
+  const offers = useAppSelector(selectBannerOffers, shallowEqual);
   const sideBySide = width >= 740 && !largeText;
   const column = sideBySide && styles.column;
   return (

@@ -2,6 +2,7 @@ import { defaultRangeExtractor, observeElementRect, useVirtualizer } from '@tans
 import {
   memo,
   startTransition,
+  use,
   useCallback,
   useEffect,
   useEffectEvent,
@@ -13,6 +14,7 @@ import { useAfterPaint } from '@/hooks/useAfterPaint';
 import { useLayout } from '@/hooks/useLayout';
 import { webStyle } from './elements/webStyle';
 import type { RowListProps } from './rowListProps';
+import { InViewContext } from './surroundings';
 
 /** What a screen's header, tools and footer usually take up. */
 const CHROME_HEIGHT = 320;
@@ -41,11 +43,13 @@ export function RowList<Item>({ ref, data, keyExtractor, rowHeight, ...props }: 
   const { onEndReached, onFirstInViewChange } = props;
   const { width, height } = useLayout();
   const scroller = useRef<HTMLDivElement>(null);
-  const [spareRows, setSpareRows] = useState(0);
-  useAfterPaint(
-    () => startTransition(() => setSpareRows(Math.ceil(SPARE_HEIGHT / rowHeight))),
-    data.length > 0,
-  );
+  const inView = use(InViewContext);
+  const [settled, setSettled] = useState(false);
+  useAfterPaint(() => {
+    // A list drawn ahead of need is made, laid out and measured in three tasks, so that none is long.
+    scroller.current?.getBoundingClientRect();
+    startTransition(() => setSettled(true));
+  });
 
   // Place 0 is the header, which is always drawn so that it keeps its state.
   // A header estimated at 0 would count as above the window, which would then be scrolled past it.
@@ -53,14 +57,14 @@ export function RowList<Item>({ ref, data, keyExtractor, rowHeight, ...props }: 
   // eslint-disable-next-line react-hooks/incompatible-library -- The compiler leaves this component alone.
   const list = useVirtualizer({
     count: data.length + 1,
-    getScrollElement: () => scroller.current,
+    getScrollElement: () => (inView || settled ? scroller.current : null),
     estimateSize,
     getItemKey: useCallback(
       (place: number) => (keyExtractor && place > 0 ? keyExtractor(data[place - 1] as Item) : place),
       [data, keyExtractor],
     ),
     rangeExtractor: (range) => [0, ...defaultRangeExtractor(range).filter((place) => place > 0)],
-    overscan: spareRows,
+    overscan: settled ? Math.ceil(SPARE_HEIGHT / rowHeight) : 0,
     initialRect: { width, height: Math.max(rowHeight, height - CHROME_HEIGHT) },
     observeElementRect: observeUnlessEmpty,
     // Sizes come only from the browser's own reports, since asking for one would lay out the page.

@@ -1,4 +1,5 @@
 import { ApiError } from '@/services/api/errors';
+import { nextTask } from '../nextTask';
 import type { AppDispatch, RootState, Syncer } from '../types';
 
 export interface SyncStore {
@@ -19,7 +20,9 @@ export function createSyncerRunner(
 
   async function work(): Promise<boolean> {
     try {
-      await flush();
+      // A round starts every part at once, which would make one long task.
+      await nextTask();
+      if (hasWaiting()) await flush();
       while (getState().session.signedIn) {
         if (push && hasWaiting()) {
           await dispatch(push);
