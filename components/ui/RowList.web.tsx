@@ -43,8 +43,8 @@ export function RowList<Item>({ ref, data, keyExtractor, rowHeight, ...props }: 
   const { onEndReached, onFirstInViewChange } = props;
   const { width, height } = useLayout();
   const scroller = useRef<HTMLDivElement>(null);
-  const inView = use(InViewContext);
   const [settled, setSettled] = useState(false);
+  const measurable = settled || use(InViewContext);
   useAfterPaint(() => {
     // A list drawn ahead of need is made, laid out and measured in three tasks, so that none is long.
     scroller.current?.getBoundingClientRect();
@@ -57,7 +57,7 @@ export function RowList<Item>({ ref, data, keyExtractor, rowHeight, ...props }: 
   // eslint-disable-next-line react-hooks/incompatible-library -- The compiler leaves this component alone.
   const list = useVirtualizer({
     count: data.length + 1,
-    getScrollElement: () => (inView || settled ? scroller.current : null),
+    getScrollElement: () => (measurable ? scroller.current : null),
     estimateSize,
     getItemKey: useCallback(
       (place: number) => (keyExtractor && place > 0 ? keyExtractor(data[place - 1] as Item) : place),
