@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { CatalogueScreen } from '@/components/catalogue/CatalogueScreen';
 import { renderScreen } from '@/components/testing/renderScreen';
 import { selectBasketQuantity } from '@/store/basket';
@@ -60,6 +60,16 @@ test('search shows own products until two letters are typed, ranks them first, a
   expect(selectBasketQuantity(store.getState(), '10')).toBe(1);
   type('quinoa');
   expect(screen.getByText('No match for “quinoa”')).toBeOnTheScreen();
+});
+
+test('the same search follows a new favourite and a change to the range', async () => {
+  const { store } = await renderScreen(<ProductSearch />, { actions: stocked });
+  type('mo');
+  expectRows('Mozzarella', 'Grated mozzarella');
+  act(() => void store.dispatch(toggleFavourite('20')));
+  expectRows('Grated mozzarella', 'Mozzarella');
+  act(() => void store.dispatch(productsReceived([row('10', 'Burrata', { version: 2 })])));
+  expectRows('Grated mozzarella');
 });
 
 test('alternatives can be ordered and are of the same kind, and one is taken only on a tap', async () => {

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { filterByText, highlightRanges, matchesText, ProductIndex } from '.';
+import { commonStarts, filterByText, highlightRanges, matchesText, ProductIndex } from '.';
 
 const product = (name, sku = name.toUpperCase().split('').reverse().join(''), active = true) => ({
   id: name,
@@ -76,6 +76,22 @@ describe('search', () => {
       'Chickpeas',
       'Chicken breast',
     ]);
+  });
+
+  test('keeps an own product first when it arrives or is renamed between two searches', () => {
+    const index = indexOf([product('Rice')]);
+    const ownIds = ['Wild rice'];
+    const first = () => index.search('rice', ownIds, { limit: 1 }).products[0].name;
+    expect(first()).toBe('Rice');
+    index.put(product('Wild rice'));
+    expect(first()).toBe('Wild rice');
+    index.put({ ...product('Wild rice'), name: 'Black rice' });
+    expect(first()).toBe('Black rice');
+  });
+
+  test('knows which two characters find the most', () => {
+    const products = [product('Ham', '0-11'), product('Crème brûlée', '012'), product('A crab', '013')];
+    expect(commonStarts(products)).toEqual(['01', 'cr', 'ha', 'br']);
   });
 
   test('puts the word typed before a near spelling, even an own one', () => {
