@@ -257,6 +257,24 @@ test('going offline blocks Pay until the connection returns', async ({ page, kit
   await expect(payButton(page)).toBeEnabled();
 });
 
+test('slots that did not load give one banner, which tries again', async ({ page, kitchen }) => {
+  await kitchen.readyToReorder();
+  await page.goto('/checkout');
+  await expect(payButton(page)).toBeEnabled();
+  await page.route('**/api/**', (route) => route.abort());
+  await page.reload();
+  const tryAgain = page.getByRole('button', { name: 'Try again' });
+  await expect(tryAgain).toBeVisible();
+  await expect(page.getByText('Checkout needs a connection')).toBeVisible();
+  await expect(page.getByText('We could not load the slots')).toHaveCount(0);
+
+  await page.route('**/api/slots*', (route) => route.continue());
+  await tryAgain.click();
+  await expect(tryAgain).toHaveCount(0);
+  await page.unrouteAll();
+  await expect(payButton(page)).toBeEnabled();
+});
+
 test('rotating keeps what is typed on the card page', async ({ page, kitchen, viewport }) => {
   await kitchen.readyToReorder();
   await page.goto('/checkout');
