@@ -4,6 +4,7 @@ import { nextTask } from '../nextTask';
 import { selectOwnProductIds } from '../prediction';
 import type { AppThunk, RootState } from '../types';
 import { FIRST_PAGE, recallProducts } from './finding';
+import { sameItems } from './sameItems';
 import { selectShelves } from './selectors';
 
 const STARTS_SEARCHED = 40;
@@ -16,8 +17,13 @@ const selectQueries = createSelector([(state: RootState) => selectShelves(state)
   ...commonStarts(Object.values(sample)).slice(0, STARTS_SEARCHED),
 ]);
 
+let rankedFor: unknown[] = [];
+
 /** Two characters can match thousands of products, so the commonest pairs are ranked while nobody is waiting. */
 export const searchAhead: AppThunk<Promise<void>> = async (_dispatch, getState) => {
+  const inputs = [selectShelves(getState()), selectOwnProductIds(getState())];
+  if (sameItems(rankedFor, inputs)) return;
+  rankedFor = inputs;
   for (const query of selectQueries(getState())) {
     await nextTask();
     const state = getState();
