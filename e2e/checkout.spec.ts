@@ -267,6 +267,7 @@ test('slots that did not load give one banner, which tries again', async ({ page
   await expect(tryAgain).toBeVisible();
   await expect(page.getByText('Checkout needs a connection')).toBeVisible();
   await expect(page.getByText('We could not load the slots')).toHaveCount(0);
+  await expect(page.getByText('No slot chosen yet')).toBeVisible();
 
   await page.unrouteAll();
   await tryAgain.click();

@@ -124,6 +124,7 @@ export function CheckoutSteps() {
                 saveCard={choices.card.save}
                 now={now}
                 locked={paying}
+                slotsFailed={Boolean(reloadSlots)}
                 onChange={setOpened}
               />
               {!wide && <SummaryCard lines={lines} totals={totals} />}

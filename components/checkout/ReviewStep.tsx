@@ -15,17 +15,18 @@ interface Props {
   now: number;
   /** While a payment is on its way, nothing can be changed. */
   locked: boolean;
+  slotsFailed: boolean;
   onChange: (step: Step) => void;
 }
 
-function describeSlot({ slot, usualTime }: Plan, now: number) {
-  if (!slot) return { title: t('checkout.slot.finding') };
+function describeSlot({ slot, usualTime }: Plan, now: number, failed: boolean) {
+  if (!slot) return { title: t(failed ? 'checkout.slot.notChosen' : 'checkout.slot.finding') };
   const time = describeHours(slot.start, slot.end);
   const detail = startsAt(slot, usualTime) ? t('checkout.slot.usualAt', { time }) : time;
   return { title: describeDay(slot.start, now), detail };
 }
 
-export function ReviewStep({ plan, saveCard, now, locked, onChange }: Props) {
+export function ReviewStep({ plan, saveCard, now, locked, slotsFailed, onChange }: Props) {
   const { card } = plan;
   const change = (step: Exclude<Step, 'review'>) => (
     <LinkButton
@@ -43,7 +44,7 @@ export function ReviewStep({ plan, saveCard, now, locked, onChange }: Props) {
           {change('fulfilment')}
         </FactRow>
         <Divider />
-        <FactRow icon="time" {...describeSlot(plan, now)}>
+        <FactRow icon="time" {...describeSlot(plan, now, slotsFailed)}>
           {change('slot')}
         </FactRow>
         <Divider />

@@ -35,6 +35,7 @@ export const checkout = {
     minutes: '{{minutes}} min',
     hours: '{{hours}} h {{minutes}} min',
     finding: 'Finding your slot…',
+    notChosen: 'No slot chosen yet',
     none: 'No slots are free',
     noneHint:
       'Every slot in the next 14 days is taken. Try another branch, or switch between collection and delivery.',
