@@ -18,6 +18,8 @@ const project = (platform) => ({
   testMatch: ['**/*.test.tsx'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   setupFilesAfterEnv: ['<rootDir>/components/testing/setup.ts'],
+  // A list measures itself a frame after it is drawn, by when its test may have ended.
+  fakeTimers: { enableGlobally: true },
   transformIgnorePatterns: [
     `/node_modules/(?!${UNCOMPILED.join('|')})`,
     '/node_modules/@react-native/babel-preset/',

@@ -7,9 +7,6 @@ import { selectFavourites } from '@/store/favourites';
 import { favouritesReceived } from '@/store/favourites/slice';
 import { FavouritesScreen } from './FavouritesScreen';
 
-// The list measures itself a frame after it is drawn, which no test here waits for.
-jest.useFakeTimers();
-
 const product = (id, name, fields = {}) => ({
   id,
   name,
