@@ -267,11 +267,14 @@ test('slots that did not load give one banner, which tries again', async ({ page
   await expect(tryAgain).toBeVisible();
   await expect(page.getByText('Checkout needs a connection')).toBeVisible();
   await expect(page.getByText('We could not load the slots')).toHaveCount(0);
-  await expect(page.getByText('No slot chosen yet')).toBeVisible();
+  await expect(page.getByText('Your slot did not load')).toBeVisible();
+  const slotDone = page.getByRole('button', { name: 'Step 2: Slot, done' });
+  await expect(slotDone).toHaveCount(0);
 
   await page.unrouteAll();
   await tryAgain.click();
   await expect(payButton(page)).toBeEnabled();
+  await expect(slotDone).toBeVisible();
 });
 
 test('rotating keeps what is typed on the card page', async ({ page, kitchen, viewport }) => {

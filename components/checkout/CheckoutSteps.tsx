@@ -91,7 +91,12 @@ export function CheckoutSteps() {
         }
       >
         <ScrollView ref={scroller} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          <StepTrail current={step} furthest={furthest} onOpen={(next) => !paying && setOpened(next)} />
+          <StepTrail
+            current={step}
+            furthest={furthest}
+            hasSlot={paying || Boolean(plan.slot)}
+            onOpen={(next) => !paying && setOpened(next)}
+          />
           <CheckoutNotices onReloadSlots={reloadSlots} />
           {step === 'fulfilment' && (
             <FulfilmentStep

@@ -20,7 +20,7 @@ interface Props {
 }
 
 function describeSlot({ slot, usualTime }: Plan, now: number, failed: boolean) {
-  if (!slot) return { title: t(failed ? 'checkout.slot.notChosen' : 'checkout.slot.finding') };
+  if (!slot) return { title: t(failed ? 'checkout.slot.notLoaded' : 'checkout.slot.finding') };
   const time = describeHours(slot.start, slot.end);
   const detail = startsAt(slot, usualTime) ? t('checkout.slot.usualAt', { time }) : time;
   return { title: describeDay(slot.start, now), detail };

@@ -11,17 +11,19 @@ interface Props {
   current: Step;
   /** Steps before this one are done, and those after it cannot be opened yet. */
   furthest: Step;
+  /** Later steps open while the slots are still loading. */
+  hasSlot: boolean;
   onOpen: (step: Step) => void;
 }
 
-export function StepTrail({ current, furthest, onOpen }: Props) {
+export function StepTrail({ current, furthest, hasSlot, onOpen }: Props) {
   const { largeText } = useLayout();
   const reached = STEPS.indexOf(furthest);
   return (
     <View style={styles.trail}>
       {STEPS.map((step, index) => {
         const here = step === current;
-        const done = !here && index < reached;
+        const done = !here && index < reached && (hasSlot || step !== 'slot');
         const words = { number: index + 1, name: t(`checkout.steps.${step}`) };
         return (
           <Tappable

@@ -32,10 +32,10 @@ export const checkout = {
     placesLeft_other: '{{count}} places left',
     lost: '{{slot}} is no longer available. Please pick another slot.',
     closing: "Tomorrow's slots close at midnight, in {{time}}.",
-    minutes: '{{minutes}} min',
-    hours: '{{hours}} h {{minutes}} min',
+    minutes: '{{minutes}}\u00a0min',
+    hours: '{{hours}}\u00a0h\u00a0{{minutes}}\u00a0min',
     finding: 'Finding your slot…',
-    notChosen: 'No slot chosen yet',
+    notLoaded: 'Your slot did not load',
     none: 'No slots are free',
     noneHint:
       'Every slot in the next 14 days is taken. Try another branch, or switch between collection and delivery.',
