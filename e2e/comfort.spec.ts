@@ -1,4 +1,4 @@
-import { button } from './testing/basket';
+import { button, toast } from './testing/basket';
 import { expect, test } from './testing/kitchen';
 import { DEMO_EMAIL, settle } from './testing/tour';
 
@@ -124,6 +124,36 @@ test('the grid does not move as its pictures arrive', async ({ page, customer: _
   await settle(page);
   await expect.poll(loaded).toBe(true);
   expect(await places()).toEqual(before);
+});
+
+test('a picture that failed offline loads once the connection returns', async ({
+  page,
+  context,
+  customer: _,
+}) => {
+  await page.route('**/*.webp', (route) => route.abort());
+  await page.goto('/catalogue');
+  await page.getByRole('searchbox').fill('Straight-cut chips');
+  const tile = page.getByTestId('product-tile').filter({ visible: true }).first();
+  await expect(tile).toContainText('Straight-cut chips');
+  await context.setOffline(true);
+  await expect(page.getByText(/^Offline/)).toBeVisible();
+  await expect(tile.locator('img')).toHaveCount(0);
+
+  await page.unrouteAll();
+  await context.setOffline(false);
+  await expect.poll(() => tile.locator('img').evaluate((image) => image.naturalWidth)).toBeGreaterThan(0);
+});
+
+test("a toast covers neither of the basket's buttons", async ({ page, kitchen }) => {
+  await kitchen.pastOrder(await kitchen.stock(['Skinny fries', 2000, 4]));
+  await page.goto('/');
+  await button(page, /^Reorder last order/).click();
+  const notice = await toast(page, 'Added').boundingBox();
+  for (const name of ['Save basket as…', 'Checkout']) {
+    const { x, y } = await button(page, name).boundingBox();
+    expect(notice.x + notice.width <= x || notice.y + notice.height <= y).toBe(true);
+  }
 });
 
 test('a crash while drawing shows a way on, and the basket is still there', async ({ page, kitchen }) => {

@@ -17,13 +17,13 @@ export function ProductGallery({ product: { id, imageUrls }, height }: Props) {
     <View style={styles.gallery}>
       <ProductPicture
         productId={id}
-        index={shown}
+        url={imageUrls[shown]}
         size={imageUrls.length > 0 ? height : height / 2}
         style={styles.main}
       />
       {imageUrls.length > 1 && (
         <View role="radiogroup" style={styles.thumbnails}>
-          {imageUrls.map((_, index) => (
+          {imageUrls.map((url, index) => (
             <Tappable
               key={index}
               role="radio"
@@ -32,7 +32,7 @@ export function ProductGallery({ product: { id, imageUrls }, height }: Props) {
               onPress={() => setShown(index)}
               style={[styles.thumbnail, index === shown && styles.shown]}
             >
-              <ProductPicture productId={id} index={index} size={52} />
+              <ProductPicture productId={id} url={url} size={52} />
             </Tappable>
           ))}
         </View>

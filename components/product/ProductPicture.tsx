@@ -8,29 +8,32 @@ import { unavailableReason } from '@/domain/availability';
 import { useAppSelector } from '@/hooks/useStore';
 import { absoluteUrl } from '@/services/api/address';
 import { selectProduct } from '@/store/catalogue';
+import { selectOffline } from '@/store/connection';
 
 interface Props {
   productId: string;
   /** The frame is this size before the picture arrives, so lists never jump. */
   size?: number;
-  /** Which of the product's pictures to show. */
-  index?: number;
+  /** By default, the product's first picture. */
+  url?: string;
   style?: StyleProp<ViewStyle>;
 }
 
 const square = weakMapMemoize((size: number) => ({ width: size, height: size }));
 
-export function ProductPicture({ productId, size = 44, index = 0, style }: Props) {
+export function ProductPicture({ productId, size = 44, url: chosen, style }: Props) {
   const product = useAppSelector((state) => selectProduct(state, productId));
-  const [broken, setBroken] = useState<string>();
-  const url = product?.imageUrls[index];
+  const url = chosen ?? product?.imageUrls[0];
+  // One that has failed gets another try when the connection comes or goes.
+  const attempt = `${url} ${useAppSelector(selectOffline)}`;
+  const [failed, setFailed] = useState<string>();
   const faded = product && unavailableReason(product);
   return (
     <Box aria-hidden style={[styles.frame, square(size), style]}>
-      {url && url !== broken ? (
+      {url && attempt !== failed ? (
         <Picture
           url={absoluteUrl(url)}
-          onError={() => setBroken(url)}
+          onError={() => setFailed(attempt)}
           style={[styles.picture, faded && styles.faded]}
         />
       ) : (

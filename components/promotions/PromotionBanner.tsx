@@ -1,4 +1,3 @@
-import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 import { describeOfferEnd } from '@/components/product/describeOfferEnd';
 import { ProductPicture } from '@/components/product/ProductPicture';
@@ -12,7 +11,6 @@ import type { Promotion } from '@/domain/wire/catalogue';
 import { useLayout } from '@/hooks/useLayout';
 import { useNow } from '@/hooks/useNow';
 import { useAppSelector } from '@/hooks/useStore';
-import { absoluteUrl } from '@/services/api/address';
 import { selectProduct } from '@/store/catalogue';
 
 interface Props {
@@ -30,16 +28,6 @@ export function PromotionBanner({ promotion, inView, onPress }: Props) {
   const product = useAppSelector((state) => selectProduct(state, productId));
   const now = useNow(HOUR_MS);
   const { largeText } = useLayout();
-  const picture = bannerImage ? (
-    <Image
-      source={absoluteUrl(bannerImage)}
-      contentFit="contain"
-      accessibilityLabel=""
-      style={styles.picture}
-    />
-  ) : (
-    <ProductPicture productId={productId} size={PICTURE} style={styles.picture} />
-  );
   return (
     <Tappable
       role="link"
@@ -59,7 +47,14 @@ export function PromotionBanner({ promotion, inView, onPress }: Props) {
           {t('home.promotions.now', { pack: product?.packSize ?? '', price: formatPence(promoPricePence) })}
         </AppText>
       </View>
-      {!largeText && picture}
+      {!largeText && (
+        <ProductPicture
+          productId={productId}
+          url={bannerImage ?? undefined}
+          size={PICTURE}
+          style={styles.picture}
+        />
+      )}
     </Tappable>
   );
 }
@@ -77,5 +72,5 @@ const styles = StyleSheet.create({
   },
   words: { flex: 1, gap: 2 },
   ends: { textTransform: 'uppercase', letterSpacing: 0.4 },
-  picture: { width: PICTURE, height: PICTURE, backgroundColor: tint },
+  picture: { backgroundColor: tint },
 });
