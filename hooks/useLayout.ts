@@ -10,7 +10,7 @@ interface Layout {
   /** A tablet 1000 or more across: side rail, live basket, and lists beside their detail. */
   wide: boolean;
   columns: 2 | 4;
-  /** Too narrow for a picture beside a name and a stepper. */
+  /** One of the smallest phones, where ornaments and labels give way. */
   narrow: boolean;
   /** A phone on its side, where pinned bars must leave room for the content. */
   short: boolean;

@@ -30,6 +30,8 @@ interface Props {
 }
 
 const PICTURE = 40;
+/** In a narrower window a picture makes the words wrap, which leaves few rows in view. */
+const PICTURED_WIDTH = 375;
 
 export function ProductRow({
   productId,
@@ -41,7 +43,7 @@ export function ProductRow({
   style,
   testID,
 }: Props) {
-  const { narrow, largeText } = useLayout();
+  const { width, largeText } = useLayout();
   const product = useAppSelector((state) => selectProduct(state, productId));
   const unavailable = product && unavailableReason(product);
   const name = product?.name ?? t('product.unknown');
@@ -52,7 +54,7 @@ export function ProductRow({
         onPress={onOpen ?? (() => openProduct(productId))}
         style={[styles.link, !largeText && styles.fill]}
       >
-        {picture && !narrow && <ProductPicture productId={productId} size={PICTURE} />}
+        {picture && width >= PICTURED_WIDTH && <ProductPicture productId={productId} size={PICTURE} />}
         <Box style={styles.fill}>
           <AppText variant="label" color={unavailable && colors.textSecondary} numberOfLines={4}>
             {highlight ? <Highlighted text={name} query={highlight} /> : name}
