@@ -91,6 +91,33 @@ test('quiet notes catch a slip of the thumb, a forgotten habit and a second orde
   await expect(quantityOf(page, 'Frying oil')).toHaveValue('2');
 });
 
+test('no reminder names a habit that is out of stock, taken out or waved away', async ({
+  page,
+  kitchen,
+  wide,
+}) => {
+  const lines = await kitchen.stock(
+    ['Buffalo ghee', 900, 1, { stockState: 'out' }],
+    ['Table salt', 500, 1],
+    ['Malt vinegar', 500, 1],
+    ['Lemon juice', 500, 1],
+    ...TWO,
+  );
+  for (const daysAgo of [21, 14, 7]) await kitchen.pastOrder(lines, { daysAgo });
+  await kitchen.fillBasket(lines.slice(2));
+  await page.goto('/basket');
+  const reminders = shown(page, /^You usually order/);
+  await expect(reminders).toHaveText(['You usually order Table salt']);
+  await button(page, 'Dismiss').click();
+  await button(page, 'Remove Malt vinegar').click();
+
+  await button(page, 'Back').click();
+  await expect(button(page, /^Reorder last order/)).toBeVisible();
+  if (!wide) await button(page, /basket.*3 lines/i).click();
+  await expect(basketLines(page)).toHaveCount(3);
+  await expect(reminders).toHaveCount(0);
+});
+
 test('a reorder offers to add on top, and its skipped line stays listed until swapped', async ({
   page,
   kitchen,

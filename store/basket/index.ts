@@ -1,5 +1,6 @@
 export { nameOf, planWith } from './editing';
 export { namesOf, offerUndo } from './notices';
+export { selectReminders } from './reminders';
 export {
   quoteFor,
   selectBasketKnown,
@@ -14,7 +15,7 @@ export {
   selectSkippedLines,
   selectUnavailableIds,
 } from './selectors';
-export { skippedDismissed } from './slice';
+export { reminderDismissed, skippedDismissed } from './slice';
 export {
   acceptPrices,
   addAllToBasket,

@@ -31,6 +31,8 @@ export interface BasketState {
   /** The latest stamp on the server's basket. Null until it has been read once. */
   serverStamp: number | null;
   skipped: SkippedLine[];
+  /** Taken out, or dismissed from a reminder, since the basket was last empty. */
+  passedOver: string[];
 }
 
 interface Received {
@@ -46,12 +48,19 @@ const initialState: BasketState = {
   lastSeq: 0,
   serverStamp: null,
   skipped: [],
+  passedOver: [],
 };
 
 const without = (skipped: SkippedLine[], lines: readonly { productId: string }[]) => {
   const gone = new Set(lines.map((line) => line.productId));
   return skipped.filter((line) => !gone.has(line.productId));
 };
+
+function passedOverAfter(before: BasketState, lines: BasketState['lines']) {
+  const gone = Object.keys(before.lines).filter((productId) => !lines[productId]);
+  if (gone.length === 0) return before.passedOver;
+  return Object.keys(lines).length === 0 ? [] : [...before.passedOver, ...gone];
+}
 
 function forgetSent(state: BasketState, sentSeq: number) {
   const unsent = Object.entries(original(state.unsent) ?? state.unsent);
@@ -94,7 +103,8 @@ const slice = createSlice({
       const skipped = stillSkipped.length < before.skipped.length ? stillSkipped : before.skipped;
       // Immer would walk every line of a record that is not frozen already.
       for (const record of [lines, unsent]) Object.freeze(record);
-      return { ...before, lines, unsent, lastSeq, skipped, deviceId: payload.deviceId };
+      const passedOver = passedOverAfter(before, lines);
+      return { ...before, lines, unsent, lastSeq, skipped, passedOver, deviceId: payload.deviceId };
     },
 
     basketReceived(state, { payload: { basket, sentSeq } }: PayloadAction<Received>) {
@@ -110,6 +120,7 @@ const slice = createSlice({
         lines[productId] = known && shallowEqual(known, line) ? known : line;
       }
       if (!shallowEqual(held, lines)) state.lines = Object.freeze(lines);
+      state.passedOver = passedOverAfter(original(state) ?? state, lines);
       state.serverStamp = Date.parse(basket.updatedAt);
     },
 
@@ -124,8 +135,19 @@ const slice = createSlice({
     skippedDismissed(state, { payload }: PayloadAction<readonly { productId: string }[]>) {
       state.skipped = without(state.skipped, payload);
     },
+
+    reminderDismissed(state, { payload: productId }: PayloadAction<string>) {
+      state.passedOver.push(productId);
+    },
   },
 });
 
-export const { linesEdited, basketReceived, editsAbandoned, linesSkipped, skippedDismissed } = slice.actions;
+export const {
+  linesEdited,
+  basketReceived,
+  editsAbandoned,
+  linesSkipped,
+  skippedDismissed,
+  reminderDismissed,
+} = slice.actions;
 export const basketPart = storePart(slice.reducer, { persist: storedBasket });

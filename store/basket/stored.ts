@@ -45,6 +45,7 @@ async function renewDeviceId(stored: (PersistedState & Partial<BasketState>) | u
 }
 
 export const storedBasket: Partial<PersistConfig<BasketState>> = {
+  blacklist: ['passedOver'],
   transforms: [lineRows, editRows],
   migrate: renewDeviceId,
 };
