@@ -1,7 +1,7 @@
 import { Banner } from '@/components/ui/Banner';
 import { t } from '@/constants/translations';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
-import { addToBasket, reminderDismissed, selectReminders } from '@/store/basket';
+import { addToBasket, productsPassedOver, selectReminders } from '@/store/basket';
 
 export function ForgottenProducts() {
   const dispatch = useAppDispatch();
@@ -14,7 +14,7 @@ export function ForgottenProducts() {
         label: t('basket.addQuantity', { qty }),
         onPress: () => dispatch(addToBasket(productId, qty)),
       }}
-      onDismiss={() => dispatch(reminderDismissed(productId))}
+      onDismiss={() => dispatch(productsPassedOver([productId]))}
     />
   ));
 }

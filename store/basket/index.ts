@@ -15,7 +15,7 @@ export {
   selectSkippedLines,
   selectUnavailableIds,
 } from './selectors';
-export { reminderDismissed, skippedDismissed } from './slice';
+export { productsPassedOver, skippedDismissed } from './slice';
 export {
   acceptPrices,
   addAllToBasket,

@@ -4,7 +4,7 @@ import { forgottenHabits } from '@/domain/basketSlips';
 import { selectProductLookup } from '../catalogue/selectors';
 import { selectUsualOrder } from '../prediction';
 import type { RootState } from '../types';
-import { selectBasketProductIds } from './selectors';
+import { selectBasketProductIds, selectSkippedLines } from './selectors';
 
 const MOST_REMINDERS = 2;
 
@@ -13,11 +13,12 @@ export const selectReminders = createSelector(
   [
     selectUsualOrder,
     selectBasketProductIds,
+    selectSkippedLines,
     (state: RootState) => state.basket.passedOver,
     selectProductLookup,
   ],
-  ({ lines }, inBasket, passedOver, productOf) => {
-    const considered = new Set([...inBasket, ...passedOver]);
+  ({ lines }, inBasket, skipped, passedOver, productOf) => {
+    const considered = new Set([...inBasket, ...skipped.map((line) => line.productId), ...passedOver]);
     return forgottenHabits(lines, (id) => considered.has(id))
       .flatMap(({ productId, qty }) => {
         const product = productOf(productId);

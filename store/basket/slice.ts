@@ -31,7 +31,7 @@ export interface BasketState {
   /** The latest stamp on the server's basket. Null until it has been read once. */
   serverStamp: number | null;
   skipped: SkippedLine[];
-  /** Taken out, or dismissed from a reminder, since the basket was last empty. */
+  /** Taken out, set to 0 on an order sheet or dismissed from a reminder since the basket was last empty. */
   passedOver: string[];
 }
 
@@ -136,8 +136,8 @@ const slice = createSlice({
       state.skipped = without(state.skipped, payload);
     },
 
-    reminderDismissed(state, { payload: productId }: PayloadAction<string>) {
-      state.passedOver.push(productId);
+    productsPassedOver(state, { payload: productIds }: PayloadAction<string[]>) {
+      state.passedOver.push(...productIds);
     },
   },
 });
@@ -148,6 +148,6 @@ export const {
   editsAbandoned,
   linesSkipped,
   skippedDismissed,
-  reminderDismissed,
+  productsPassedOver,
 } = slice.actions;
 export const basketPart = storePart(slice.reducer, { persist: storedBasket });

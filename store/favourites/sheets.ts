@@ -3,7 +3,7 @@ import { unavailableReason } from '@/domain/availability';
 import { storageGroup } from '@/domain/storage';
 import type { ProductRow } from '@/domain/wire/catalogue';
 import type { ProductQuantity } from '@/domain/wire/common';
-import { addAllToBasket } from '../basket';
+import { addAllToBasket, productsPassedOver } from '../basket';
 import { selectProductLookup } from '../catalogue/selectors';
 import { selectLastOrder } from '../orders/selectors';
 import { selectUsualOrder } from '../prediction';
@@ -80,6 +80,7 @@ const addSheetToBasket =
       .map(({ productId, qty }) => ({ productId, qty: set.get(productId) ?? qty, exact: set.has(productId) }))
       .filter(({ qty }) => qty > 0);
     dispatch(addAllToBasket(batch));
+    dispatch(productsPassedOver([...set.keys()].filter((productId) => set.get(productId) === 0)));
     return batch.filter(({ exact }) => exact);
   };
 
