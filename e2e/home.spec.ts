@@ -131,6 +131,8 @@ for (const reducedMotion of ['no-preference', 'reduce']) {
     await expect(page.getByText(customer.businessName)).toBeVisible();
     const carousel = region(page, 'Promotions');
     const banner = carousel.getByRole('link');
+    await expect(region(page, 'Suggested for you').getByTestId('product-tile').first()).toBeVisible();
+    await expect(banner).toBeInViewport({ ratio: 0.99 });
     await expect(carousel).toContainText('1 of 6');
     await swipe(page, banner, -250);
     await expect(banner).toBeInViewport({ ratio: 0.99 });
