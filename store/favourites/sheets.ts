@@ -80,7 +80,8 @@ const addSheetToBasket =
       .map(({ productId, qty }) => ({ productId, qty: set.get(productId) ?? qty, exact: set.has(productId) }))
       .filter(({ qty }) => qty > 0);
     dispatch(addAllToBasket(batch));
-    dispatch(productsPassedOver([...set.keys()].filter((productId) => set.get(productId) === 0)));
+    const zeroed = [...set.keys()].filter((productId) => set.get(productId) === 0);
+    if (zeroed.length > 0) dispatch(productsPassedOver(zeroed));
     return batch.filter(({ exact }) => exact);
   };
 
